@@ -1,0 +1,3 @@
+export const accountCalls = {};
+
+export const accountReasons = [] as const;

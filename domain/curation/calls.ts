@@ -1,0 +1,3 @@
+export const curationCalls = {};
+
+export const curationReasons = [] as const;

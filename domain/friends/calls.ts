@@ -1,0 +1,3 @@
+export const friendsCalls = {};
+
+export const friendsReasons = [] as const;

@@ -1,0 +1,3 @@
+export const learnCalls = {};
+
+export const learnReasons = [] as const;

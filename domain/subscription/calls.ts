@@ -1,0 +1,3 @@
+export const subscriptionCalls = {};
+
+export const subscriptionReasons = [] as const;

@@ -1,0 +1,3 @@
+export const tastingCalls = {};
+
+export const tastingReasons = [] as const;

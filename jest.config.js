@@ -1,0 +1,41 @@
+const onNode = {
+  testEnvironment: 'node',
+  transform: { '\\.[mc]?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: [
+    'node_modules/(?!(kdbush|geokdbush|supercluster|tinyqueue|flatqueue|uuid|any-ascii|@noble)/)',
+  ],
+};
+
+module.exports = {
+  cacheDirectory: '<rootDir>/.cache/jest',
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...onNode,
+      displayName: 'logic',
+      roots: ['<rootDir>/domain', '<rootDir>/scripts', '<rootDir>/content'],
+      testMatch: ['**/__tests__/**/*.test.ts'],
+      testPathIgnorePatterns: ['\\.server\\.test\\.ts$'],
+      setupFilesAfterEnv: ['<rootDir>/jest/setupLogic.js'],
+    },
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      roots: ['<rootDir>/src'],
+      testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+      testPathIgnorePatterns: ['\\.server\\.test\\.ts$'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      transformIgnorePatterns: [
+        'node_modules/(?!((@?react-native|expo|@expo|@react-navigation|@shopify|@notifee|@noble)[^/]*|kdbush|geokdbush|supercluster|tinyqueue|flatqueue|uuid|any-ascii)/)',
+      ],
+      setupFilesAfterEnv: ['<rootDir>/jest/setupApp.js'],
+    },
+    {
+      // Needs the emulators: `npm run test:server` starts them.
+      ...onNode,
+      displayName: 'server',
+      roots: ['<rootDir>/functions', '<rootDir>/scripts', '<rootDir>/src'],
+      testMatch: ['<rootDir>/functions/**/*.test.ts', '**/*.server.test.ts'],
+    },
+  ],
+};

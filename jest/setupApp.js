@@ -1,0 +1,3 @@
+require('./seedPropertyTests');
+require('./removeApisHermesLacks');
+require('react-native-gesture-handler/jestSetup');
