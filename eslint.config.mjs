@@ -2,8 +2,14 @@ import { builtinModules } from 'node:module';
 import reactHooks from 'eslint-plugin-react-hooks';
 import tseslint from 'typescript-eslint';
 
-const firebase = { regex: '^(firebase|@firebase)($|[/-])', message: 'Only src/api imports Firebase.' };
-const storage = { regex: '^@react-native-async-storage/', message: 'Only src/storage imports AsyncStorage.' };
+const firebase = {
+  regex: '^(firebase|@firebase)($|[/-])',
+  message: 'Only src/api imports Firebase.',
+};
+const storage = {
+  regex: '^@react-native-async-storage/',
+  message: 'Only src/storage imports AsyncStorage.',
+};
 const device = {
   regex:
     '^(expo|@bugsnag/|@notifee/|uuid$|@react-native-(clipboard|community|google-signin|vector-icons)/|react-native-(change-icon|config|device-info|haptic-feedback|linear-gradient|localize|maps|nitro|permissions|quick|share|view-shot|vision-camera))',
@@ -17,12 +23,26 @@ const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns
 const tests = ['**/__tests__/**'];
 
 export default tseslint.config(
-  { ignores: ['android', 'ios', '.cache', '.data', 'functions/lib', 'web/dist', 'test-results', 'playwright-report'] },
+  {
+    ignores: [
+      'android',
+      'ios',
+      '.cache',
+      '.data',
+      'functions/lib',
+      'web/dist',
+      'test-results',
+      'playwright-report',
+    ],
+  },
   ...tseslint.configs.recommended,
   {
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],
-      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
     },
   },
   { files: ['**/*.js', ...tests], rules: { '@typescript-eslint/no-require-imports': 'off' } },
@@ -37,10 +57,14 @@ export default tseslint.config(
       'react-hooks/exhaustive-deps': 'error',
       'no-restricted-syntax': [
         'error',
-        { selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}|rgba?\\(.*)$/]', message: 'Colours live in src/theme.' },
+        {
+          selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}|rgba?\\(.*)$/]',
+          message: 'Colours live in src/theme.',
+        },
         { selector: 'JSXText[value=/[A-Za-z]{2}/]', message: 'Text goes through i18next.' },
         {
-          selector: 'JSXAttribute[name.name=/^(label|title|hint|placeholder|accessibilityLabel|aria-label)$/] > Literal',
+          selector:
+            'JSXAttribute[name.name=/^(label|title|hint|placeholder|accessibilityLabel|aria-label)$/] > Literal',
           message: 'Text goes through i18next.',
         },
       ],

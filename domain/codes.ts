@@ -5,5 +5,7 @@ export const CODE_LENGTH = { friend: 8, flight: 8, room: 6 } as const;
 export type CodeKind = keyof typeof CODE_LENGTH;
 
 export function makeCode(kind: CodeKind, randomBelow: (limit: number) => number): string {
-  return Array.from({ length: CODE_LENGTH[kind] }, () => CODE_ALPHABET.charAt(randomBelow(CODE_ALPHABET.length))).join('');
+  return Array.from({ length: CODE_LENGTH[kind] }, () =>
+    CODE_ALPHABET.charAt(randomBelow(CODE_ALPHABET.length)),
+  ).join('');
 }

@@ -1,5 +1,12 @@
 // Code that would fail on a phone must fail in its tests too.
-for (const name of ['PluralRules', 'Segmenter', 'DisplayNames', 'RelativeTimeFormat', 'ListFormat', 'Locale']) {
+for (const name of [
+  'PluralRules',
+  'Segmenter',
+  'DisplayNames',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'Locale',
+]) {
   delete Intl[name];
 }
 delete Intl.NumberFormat.prototype.formatToParts;

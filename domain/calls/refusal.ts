@@ -40,4 +40,5 @@ export class Refusal extends Error {
 
 export const isReason = (value: unknown): value is Reason => REASONS.includes(value as Reason);
 
-export const reasonOf = (error: unknown): Reason => (error instanceof Refusal ? error.reason : 'common.errors.unknown');
+export const reasonOf = (error: unknown): Reason =>
+  error instanceof Refusal ? error.reason : 'common.errors.unknown';

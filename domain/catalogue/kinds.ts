@@ -1,7 +1,15 @@
 export const CATEGORIES = ['wine', 'beer', 'spirits', 'sake', 'mead', 'cider'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
-export const PRODUCER_KINDS = ['winery', 'brewery', 'distillery', 'sake_brewery', 'meadery', 'cidery', 'other'] as const;
+export const PRODUCER_KINDS = [
+  'winery',
+  'brewery',
+  'distillery',
+  'sake_brewery',
+  'meadery',
+  'cidery',
+  'other',
+] as const;
 export type ProducerKind = (typeof PRODUCER_KINDS)[number];
 
 export const CATEGORY_OF_KIND: Record<ProducerKind, Category | undefined> = {

@@ -71,7 +71,12 @@ export const regionSchema = common.extend({
   featured: z.boolean().optional(),
 });
 
-export const recordSchemas = { producer: producerSchema, drink: drinkSchema, venue: venueSchema, region: regionSchema };
+export const recordSchemas = {
+  producer: producerSchema,
+  drink: drinkSchema,
+  venue: venueSchema,
+  region: regionSchema,
+};
 
 export type Producer = z.infer<typeof producerSchema>;
 export type Drink = z.infer<typeof drinkSchema>;
