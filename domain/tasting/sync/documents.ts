@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import type { Version } from './types';
+
+const FORMAT = 1;
+const envelope = z.object({ v: z.literal(FORMAT), updatedAt: z.int(), deleted: z.boolean() });
+
+/** Firestore throws on an undefined field, and a callable turns one into null. */
+export const withoutUndefined = <T extends object>(value: T) =>
+  Object.fromEntries(Object.entries(value).filter(([, field]) => field !== undefined)) as T;
+
+/** A version as Firestore holds it, less the `syncedAt` that the server stamps. */
+export const toDocument = ({ updatedAt, body }: Version<object>) =>
+  withoutUndefined({ ...body, v: FORMAT, updatedAt, deleted: body === null });
+
+/** Undefined for a missing document, or one in a format that this build does not know. */
+export function fromDocument<Body>(
+  schema: z.ZodType<Body>,
+  id: string,
+  data: unknown,
+): Version<Body> | undefined {
+  const head = envelope.safeParse(data).data;
+  if (!head) return undefined;
+  const body = head.deleted ? null : schema.safeParse(data).data;
+  return body === undefined ? undefined : { id, updatedAt: head.updatedAt, body };
+}
