@@ -1,0 +1,12 @@
+import { Linking } from 'react-native';
+import { config } from './config';
+import { reportError } from './crashReports';
+
+export const linkOrigin = `https://${config.linkHost}`;
+
+/** Reports the link that launched the app, however late it is known, and each one after it. */
+export function watchLinks(listener: (url: string) => void): () => void {
+  Linking.getInitialURL().then((url) => url && listener(url), reportError);
+  const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+  return () => subscription.remove();
+}
