@@ -1,0 +1,5 @@
+import './src/platform/setup';
+import { AppRegistry } from 'react-native';
+import App from './App';
+
+AppRegistry.registerComponent('main', () => App);

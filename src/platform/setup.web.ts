@@ -1,0 +1,2 @@
+// Browsers already have every global that the app needs.
+export {};
