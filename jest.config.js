@@ -2,7 +2,7 @@ const onNode = {
   testEnvironment: 'node',
   transform: { '\\.[mc]?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: [
-    'node_modules/(?!(kdbush|geokdbush|supercluster|tinyqueue|flatqueue|uuid|any-ascii|@noble)/)',
+    'node_modules/(?!(kdbush|geokdbush|supercluster|tinyqueue|flatqueue|uuid|any-ascii|jose|@noble)/)',
   ],
 };
 
@@ -36,6 +36,7 @@ module.exports = {
       displayName: 'server',
       roots: ['<rootDir>/functions', '<rootDir>/scripts', '<rootDir>/src'],
       testMatch: ['<rootDir>/functions/**/*.test.ts', '**/*.server.test.ts'],
+      setupFiles: ['<rootDir>/functions/test/ownProject.js', '<rootDir>/jest/seedPropertyTests.js'],
     },
   ],
 };

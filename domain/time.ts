@@ -1,0 +1,7 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** The date at Greenwich, as `YYYY-MM-DD`. */
+export const utcDate = (time: number) => new Date(time).toISOString().slice(0, 10);

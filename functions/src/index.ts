@@ -1,0 +1,53 @@
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+import { HttpsError, onCall, type FunctionsErrorCode } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { Refusal, type Reason } from '../../domain/calls/refusal';
+import { SECOND } from '../../domain/time';
+import { features } from './features';
+import { dispatch } from './shared/dispatch';
+import { profileRef } from './shared/users';
+
+const MAX_REQUEST_BYTES = 100_000;
+
+const ERROR_CODES: Partial<Record<Reason, FunctionsErrorCode>> = {
+  'common.errors.signedOut': 'unauthenticated',
+  'common.errors.badInput': 'invalid-argument',
+  'common.errors.tooLarge': 'invalid-argument',
+  'common.errors.tooFast': 'resource-exhausted',
+  'common.errors.notAllowed': 'permission-denied',
+};
+
+/** One function serves every call, so that a rare one finds a warm instance. */
+export const api = onCall(
+  { memory: '512MiB', timeoutSeconds: 120, maxInstances: 200 },
+  async ({ data, auth, rawRequest }) => {
+    try {
+      if (rawRequest.rawBody.length > MAX_REQUEST_BYTES)
+        throw new Refusal('common.errors.tooLarge');
+      const signIn = auth && { uid: auth.uid, signedInAt: auth.token.auth_time * SECOND };
+      return await dispatch(data, signIn, Date.now());
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      const { reason } = error;
+      throw new HttpsError(ERROR_CODES[reason] ?? 'failed-precondition', reason, { reason });
+    }
+  },
+);
+
+export const sweep = onSchedule(
+  { schedule: 'every 15 minutes', memory: '2GiB', timeoutSeconds: 540, maxInstances: 1 },
+  async () => {
+    // One feature's failure must not starve the others' clean-up.
+    const failures: unknown[] = [];
+    for (const feature of features)
+      await feature.sweep?.(Date.now(), features).catch((error) => failures.push(error));
+    if (failures.length > 0) throw new AggregateError(failures, 'Part of the sweep failed.');
+  },
+);
+
+export const renamed = onDocumentUpdated('profiles/{uid}', async ({ params: { uid } }) => {
+  // Events can arrive out of order, so the name is read afresh.
+  const name: unknown = (await profileRef(uid).get()).get('displayName');
+  if (typeof name === 'string')
+    await Promise.all(features.map((feature) => feature.onRename?.(uid, name)));
+});

@@ -1,0 +1,4 @@
+import { buildSync } from 'esbuild';
+import { functionsBundle } from './stack/functionsBundle';
+
+buildSync(functionsBundle);
