@@ -1,0 +1,110 @@
+import type { Catalogue, Venue } from '../catalogue/records';
+import { MAX_PACK_BYTES, type PackFiles } from '../catalogue/tables';
+import {
+  packHours,
+  PLACES_DIRECTORY,
+  PLACES_VERSION,
+  placesPackName,
+  STEPS_PER_DEGREE,
+  type PackedStrip,
+  type PlacesDirectory,
+  type Traits,
+} from './placeFormat';
+
+const VENUES_PER_STRIP = 256;
+/** A character takes at most three bytes. */
+const MAX_PACK_LENGTH = Math.floor(MAX_PACK_BYTES / 3) - 2;
+
+interface Row {
+  venue: Venue;
+  ordinal: number;
+  lat: number;
+  lng: number;
+}
+
+/** Numbers the distinct values that it is given. */
+function dictionary<T>() {
+  const values: T[] = [];
+  const numbers = new Map<string, number>();
+  const numberOf = (value: T) => {
+    const key = JSON.stringify(value);
+    const number = numbers.get(key) ?? values.push(value) - 1;
+    numbers.set(key, number);
+    return number;
+  };
+  return { values, numberOf };
+}
+
+/** Positions, hours and zones of the venues, whose ordinals are their places in `ordered`. */
+export function buildPlaceIndex(ordered: Catalogue): PackFiles {
+  const producerOrdinals = new Map(ordered.producers.map(({ id }, ordinal) => [id, ordinal]));
+  const traits = dictionary<Traits>();
+  const suppliers = dictionary<PlacesDirectory['suppliers'][number]>();
+  const strips: PlacesDirectory['strips'] = [];
+  const files: string[][] = [];
+
+  function packStrip(rows: Row[], west: number): string {
+    const strip: PackedStrip = { lat: [], lng: [], venue: [], producer: [], traits: [], hours: [] };
+    const northwards = [...rows].sort((a, b) => a.lat - b.lat || a.ordinal - b.ordinal);
+    northwards.forEach(({ venue, ordinal, lat, lng }, row) => {
+      const producerOrdinal = producerOrdinals.get(venue.producerId) ?? -1;
+      const producer = ordered.producers[producerOrdinal];
+      strip.lat.push(lat - (northwards[row - 1]?.lat ?? 0));
+      strip.lng.push(lng - west);
+      strip.venue.push(ordinal);
+      strip.producer.push(producerOrdinal);
+      strip.traits.push(
+        traits.numberOf({
+          kind: producer?.kind ?? 'other',
+          categories: producer?.categories ?? [],
+          timeZone: venue.timeZone,
+          approximate: venue.approximate || undefined,
+          retired: venue.retired || undefined,
+          producerRetired: producer?.retired || undefined,
+        }),
+      );
+      if (venue.hours) {
+        const supplier = venue.hoursSupplied ? suppliers.numberOf(venue.hoursSupplied) : -1;
+        strip.hours.push(packHours(row, supplier, venue.hours));
+      }
+    });
+    return JSON.stringify(strip);
+  }
+
+  function addStrip(rows: Row[]) {
+    const west = rows[0]!.lng;
+    const text = packStrip(rows, west);
+    if (text.length > MAX_PACK_LENGTH && rows.length > 1) {
+      addStrip(rows.slice(0, rows.length >> 1));
+      addStrip(rows.slice(rows.length >> 1));
+      return;
+    }
+    const last = files.at(-1);
+    if (!last || [...last, text].join().length > MAX_PACK_LENGTH) files.push([]);
+    const at = files.at(-1)!.push(text) - 1;
+    strips.push({ west, east: rows.at(-1)!.lng, file: files.length - 1, at });
+  }
+
+  const eastwards = ordered.venues
+    .map((venue, ordinal) => ({
+      venue,
+      ordinal,
+      lat: Math.round(venue.lat * STEPS_PER_DEGREE),
+      lng: Math.round(venue.lng * STEPS_PER_DEGREE),
+    }))
+    .sort((a, b) => a.lng - b.lng || a.ordinal - b.ordinal);
+  for (let start = 0; start < eastwards.length; start += VENUES_PER_STRIP) {
+    addStrip(eastwards.slice(start, start + VENUES_PER_STRIP));
+  }
+
+  const directory: PlacesDirectory = {
+    version: PLACES_VERSION,
+    strips,
+    traits: traits.values,
+    suppliers: suppliers.values,
+  };
+  return Object.fromEntries([
+    [PLACES_DIRECTORY, JSON.stringify(directory)],
+    ...files.map((texts, file) => [placesPackName(file), `[${texts.join()}]`]),
+  ]);
+}
