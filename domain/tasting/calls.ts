@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineCall } from '../calls/defineCall';
+import { codeSchema } from '../codes';
 import { LANGUAGES } from '../languages';
 import { FLIGHT_LIMITS, SLOT_LABELS, flightPlanSchema } from './flights';
 import { FIELD_TYPES, GRID_LIMITS, customGridSchema, madeIdSchema } from './grids';
@@ -21,7 +22,7 @@ export interface Suggestion {
 }
 
 const ofFlight = z.object({ flightId: madeIdSchema });
-const byCode = z.object({ code: z.string().regex(/^[0-9A-Z]{1,16}$/) });
+const byCode = z.object({ code: codeSchema('flight') });
 
 export const tastingCalls = {
   serverTime: defineCall<number>()({ input: z.object({}), perHour: 1200 }),
@@ -37,7 +38,11 @@ export const tastingCalls = {
   }),
   closeFlight: defineCall()({ input: ofFlight, perHour: 60 }),
   saveFlightNote: defineCall<Version<Note>[]>()({
-    input: ofFlight.extend({ slot: z.enum(SLOT_LABELS), updatedAt: z.int().nonnegative(), body: noteSchema.nullable() }),
+    input: ofFlight.extend({
+      slot: z.enum(SLOT_LABELS),
+      updatedAt: z.int().nonnegative(),
+      body: noteSchema.nullable(),
+    }),
     perHour: 600,
   }),
   saveGrid: defineCall()({ input: customGridSchema, perHour: 120, needs: 'premium' }),
@@ -47,7 +52,13 @@ export const tastingCalls = {
       transcript: z.string().trim().min(1).max(NOTE_LIMITS.text),
       language: z.enum(LANGUAGES),
       fields: z
-        .array(z.object({ id: z.string().max(40), label: z.string().max(100), type: z.enum(FIELD_TYPES) }))
+        .array(
+          z.object({
+            id: z.string().max(40),
+            label: z.string().max(100),
+            type: z.enum(FIELD_TYPES),
+          }),
+        )
         .max(GRID_LIMITS.fields),
     }),
     perHour: 120,

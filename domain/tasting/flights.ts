@@ -3,7 +3,12 @@ import { CATEGORIES } from '../catalogue/kinds';
 import { pouredOf, pouredSchema, scoreSchema, type Note, type Poured } from './notes';
 
 export const SLOT_LABELS = [...'ABCDEFGHIJKL'];
-export const FLIGHT_LIMITS = { name: 60, drinks: SLOT_LABELS.length, tasters: 40, listed: 100 } as const;
+export const FLIGHT_LIMITS = {
+  name: 60,
+  drinks: SLOT_LABELS.length,
+  tasters: 40,
+  listed: 100,
+} as const;
 
 export const flightPlanSchema = z.object({
   name: z.string().trim().min(1, 'tasting.errors.nameNeeded').max(FLIGHT_LIMITS.name),
@@ -13,7 +18,7 @@ export const flightPlanSchema = z.object({
 export type FlightPlan = z.infer<typeof flightPlanSchema>;
 
 export const flightSchema = z.object({
-  v: z.literal(1),
+  version: z.literal(1),
   id: z.string(),
   code: z.string(),
   hostId: z.string(),
@@ -58,7 +63,8 @@ export function glassFacts(flight: Flight, slot: string): Poured & Pick<Note, 'f
 }
 
 /** Scores stay off a blind flight until Reveal, so that nobody is swayed. */
-export const markFor = (flight: Flight, note: Note) => (isHidden(flight) ? null : (note.score ?? null));
+export const markFor = (flight: Flight, note: Note) =>
+  isHidden(flight) ? null : (note.score ?? null);
 
 export interface SlotResult {
   label: string;
@@ -87,4 +93,6 @@ export const isArrangement = (order: number[], count: number) =>
 
 /** Puts a bottle under a letter; the bottle that was there takes its old place. */
 export const placeBottle = (order: number[], position: number, bottle: number) =>
-  order.map((held, at) => (at === position ? bottle : held === bottle ? (order[position] ?? held) : held));
+  order.map((held, at) =>
+    at === position ? bottle : held === bottle ? (order[position] ?? held) : held,
+  );

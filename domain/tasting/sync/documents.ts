@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Version } from './types';
 
 const FORMAT = 1;
-const envelope = z.object({ v: z.literal(FORMAT), updatedAt: z.int(), deleted: z.boolean() });
+const envelope = z.object({ version: z.literal(FORMAT), updatedAt: z.int(), deleted: z.boolean() });
 
 /** Firestore throws on an undefined field, and a callable turns one into null. */
 export const withoutUndefined = <T extends object>(value: T) =>
@@ -10,7 +10,7 @@ export const withoutUndefined = <T extends object>(value: T) =>
 
 /** A version as Firestore holds it, less the `syncedAt` that the server stamps. */
 export const toDocument = ({ updatedAt, body }: Version<object>) =>
-  withoutUndefined({ ...body, v: FORMAT, updatedAt, deleted: body === null });
+  withoutUndefined({ ...body, version: FORMAT, updatedAt, deleted: body === null });
 
 /** Undefined for a missing document, or one in a format that this build does not know. */
 export function fromDocument<Body>(
