@@ -10,7 +10,7 @@ export type Names = Record<string, string>;
 
 /** `friendships/{friendshipId}` */
 export interface Friendship {
-  v: typeof FRIENDS_FORMAT;
+  version: typeof FRIENDS_FORMAT;
   memberIds: string[];
   requesterId: string;
   state: 'pending' | 'accepted';
@@ -20,13 +20,13 @@ export interface Friendship {
 
 /** `users/{uid}/friendList/all`: every accepted friendship of one person, in one read. */
 export interface FriendList {
-  v: typeof FRIENDS_FORMAT;
+  version: typeof FRIENDS_FORMAT;
   names?: Names;
 }
 
 /** `users/{uid}/blocks/{userId}` */
 export interface Block {
-  v: typeof FRIENDS_FORMAT;
+  version: typeof FRIENDS_FORMAT;
   userId: string;
   name: string;
   at: number;

@@ -9,7 +9,7 @@ export interface GroupInvite {
 
 /** `groups/{id}` */
 export interface Group {
-  v: typeof FRIENDS_FORMAT;
+  version: typeof FRIENDS_FORMAT;
   id: string;
   name: string;
   ownerId: string;
@@ -32,7 +32,7 @@ const withoutInvites = (group: Group, ended: (invite: GroupInvite) => boolean) =
   tidy({ ...group, invites: group.invites.filter((invite) => !ended(invite)) });
 
 export const newGroup = (id: string, name: string, owner: Person): Group => ({
-  v: FRIENDS_FORMAT,
+  version: FRIENDS_FORMAT,
   id,
   name,
   ownerId: owner.id,

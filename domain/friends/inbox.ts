@@ -5,7 +5,7 @@ export type InboxTarget = LinkTarget | { kind: 'group'; id: string };
 
 /** `users/{uid}/inbox/{inboxItemId}` */
 export interface InboxItem {
-  v: typeof FRIENDS_FORMAT;
+  version: typeof FRIENDS_FORMAT;
   fromId: string;
   fromName: string;
   target: InboxTarget;

@@ -5,7 +5,7 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 
 /** `reports/{id}`, as it is filed. Moderation moves it on from `pending`. */
 export interface Report {
-  v: typeof FRIENDS_FORMAT;
+  version: typeof FRIENDS_FORMAT;
   id: string;
   authorId: string;
   targetUserId: string;
