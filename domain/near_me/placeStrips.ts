@@ -123,8 +123,8 @@ export function openStrips(tables: CatalogueTables): Strip[] {
 
   const packedStrips = directory.strips.map(({ west, east, file, at }): Strip => {
     let places: ReturnType<typeof unpack> | undefined;
-    const read = (): PackedStrip =>
-      (files[file] ??= JSON.parse(tables.readPack(placesPackName(file))))[at];
+    const read = () =>
+      (files[file] ??= JSON.parse(tables.readPack(placesPackName(file))) as PackedStrip[])[at]!;
     const open = () => (places ??= unpack(read(), west));
     return {
       middle: (west + east) / 2 / STEPS_PER_DEGREE,
