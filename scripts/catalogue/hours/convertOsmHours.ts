@@ -29,13 +29,7 @@ function asRules(text: string): Hours | undefined {
   }).data;
 }
 
-/**
- * Converts an OpenStreetMap `opening_hours` value. What our model cannot hold stays as text,
- * so its status is unknown. Blank text gives no hours.
- */
-export function convertOsmHours(value: string): Hours | undefined {
-  const text = value.trim();
-  if (!text) return undefined;
+function convert(text: string): Hours {
   if (text.length > MAX_RULE_LENGTH) return asText(text);
   try {
     return asRules(text) ?? asText(text);
@@ -43,4 +37,19 @@ export function convertOsmHours(value: string): Hours | undefined {
     // The package throws on any value that it cannot read.
     return asText(text);
   }
+}
+
+/** Many venues keep the same hours, and reading them is the slow part. */
+const converted = new Map<string, Hours>();
+
+/**
+ * Converts an OpenStreetMap `opening_hours` value. What our model cannot hold stays as text,
+ * so its status is unknown. Blank text gives no hours.
+ */
+export function convertOsmHours(value: string): Hours | undefined {
+  const text = value.trim();
+  if (!text) return undefined;
+  const hours = converted.get(text) ?? convert(text);
+  converted.set(text, hours);
+  return hours;
 }

@@ -1,0 +1,64 @@
+import Supercluster from 'supercluster';
+import { distanceKm, type LatLng } from './geo';
+import type { Place } from './placeStrips';
+import { isInView, WORLD_POINTS, type Viewport } from './viewport';
+
+export interface Pin extends LatLng {
+  /** Differs whenever the pin stands for other places. */
+  id: string;
+  count: number;
+  /** The place, when the pin stands for just one. */
+  place?: Place;
+  places(): Place[];
+}
+
+/** Each marker is a native view and a bitmap, and more than this makes a phone's map stutter. */
+export const MAX_PINS = 150;
+export const MAX_ZOOM = 18;
+const CLUSTER_POINTS = 52;
+/** Pins just off the screen are ready when the map is dragged. */
+const OFF_SCREEN = 0.25;
+/** Places this close still overlap at the closest zoom. */
+const ONE_SPOT_KM = 0.03;
+
+/** Rounds down a little later than at whole zooms, but never so late that pins overlap. */
+export const clusterZoom = (zoom: number) =>
+  Math.max(0, Math.min(MAX_ZOOM, Math.floor(zoom + 0.2)));
+
+/** Groups the places for one whole zoom. The other zooms cost nothing until they are shown. */
+export function clusterPlaces(places: Place[], zoom: number): Pin[] {
+  const clusters = new Supercluster<Place>({
+    minZoom: zoom,
+    maxZoom: zoom,
+    radius: CLUSTER_POINTS,
+    extent: WORLD_POINTS,
+  }).load(
+    places.map((place) => ({
+      type: 'Feature',
+      properties: place,
+      geometry: { type: 'Point', coordinates: [place.lng, place.lat] },
+    })),
+  );
+  return clusters.getClusters([-180, -90, 180, 90], zoom).map(({ properties, geometry }): Pin => {
+    if (!('cluster_id' in properties)) {
+      const { key, lat, lng } = properties;
+      const id = `${typeof key}:${key}`;
+      return { id, lat, lng, count: 1, place: properties, places: () => [properties] };
+    }
+    const [lng = 0, lat = 0] = geometry.coordinates;
+    const { cluster_id: clusterId, point_count: count } = properties;
+    const leaves = () => clusters.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties);
+    return { id: `${count}@${lat},${lng}`, lat, lng, count, places: leaves };
+  });
+}
+
+/** The pins to draw: those in or near the view, and of too many, the most central. */
+export function pinsInView(pins: Pin[], view: Viewport): Pin[] {
+  const near = pins.filter((pin) => isInView(view, pin, OFF_SCREEN));
+  if (near.length <= MAX_PINS) return near;
+  return near.sort((a, b) => distanceKm(view, a) - distanceKm(view, b)).slice(0, MAX_PINS);
+}
+
+/** Zooming in would not part these, so tapping their pin lists them. */
+export const isOneSpot = (pin: Pin) =>
+  pin.places().every((place) => distanceKm(pin, place) <= ONE_SPOT_KM);

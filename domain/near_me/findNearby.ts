@@ -1,0 +1,83 @@
+import { CATEGORY_OF_KIND } from '../catalogue/kinds';
+import type { CatalogueTables } from '../catalogue/tables';
+import type { Filters } from './choices';
+import type { LatLng } from './geo';
+import { clockOn, zoneClocks, type ZoneClocks } from './localClock';
+import { openPlaces } from './openPlaces';
+import { CLOSES_SOON_MINUTES, describeStatus, openState } from './openStatus';
+import type { Place, RecordKey, VenuePlace } from './placeStrips';
+
+/** Venues that the user marked, themselves or through their producer. */
+export interface Marks {
+  venue: Set<RecordKey>;
+  producer: Set<RecordKey>;
+}
+
+export interface NearbyQuery {
+  centre: LatLng;
+  km: number;
+  filters: Filters;
+  now: number;
+  saved?: Marks;
+  visited?: Marks;
+}
+
+export interface Nearby {
+  /** Nearest first. Under an open filter, only those known to be open. */
+  matches: Place[];
+  /** Under an open filter, those that may be open. Most venues give no hours. */
+  unknown: Place[];
+  /** When nothing is in range, the nearest place that passes the filters. */
+  nearestBeyond?: Place;
+}
+
+const isMarked = (marks: Marks | undefined, place: Place) =>
+  !!marks && (marks.venue.has(place.key) || marks.producer.has(place.producerKey));
+
+function clocksFor(open: Filters['open'], now: number): ZoneClocks {
+  if (typeof open === 'string') return zoneClocks(now);
+  const planned = clockOn(open.day, open.time);
+  return () => planned;
+}
+
+/** Describes venues as they are now, or as they will be for a planned visit. */
+export function statusReader(now: number, open: Filters['open'] = 'now') {
+  const clocks = clocksFor(open, now);
+  const soon =
+    typeof open === 'string' ? zoneClocks(now + CLOSES_SOON_MINUTES * 60_000) : undefined;
+  return ({ hours, timeZone }: Pick<VenuePlace, 'hours' | 'timeZone'>) =>
+    describeStatus(hours, clocks(timeZone), soon?.(timeZone));
+}
+
+export function findNearby(tables: CatalogueTables, query: NearbyQuery): Nearby {
+  const { categories, saved, notVisited, open } = query.filters;
+  const clocks = clocksFor(open, query.now);
+  const isWanted = (place: Place) =>
+    (categories.length === 0 ||
+      categories.some(
+        (category) =>
+          CATEGORY_OF_KIND[place.kind] === category || place.categories.includes(category),
+      )) &&
+    (!saved || isMarked(query.saved, place)) &&
+    (!notVisited || !isMarked(query.visited, place));
+  const stateOf = (place: Place) =>
+    place.hours ? openState(place.hours, clocks(place.timeZone)) : 'unknown';
+
+  const places = openPlaces(tables);
+  const inRange = places.within(query.centre, query.km).filter(isWanted);
+  const nearby: Nearby = { matches: open === 'any' ? inRange : [], unknown: [] };
+  for (const place of open === 'any' ? [] : inRange) {
+    const state = stateOf(place);
+    if (state === 'open') nearby.matches.push(place);
+    else if (state === 'unknown') nearby.unknown.push(place);
+  }
+
+  const nothingSaved = saved && !query.saved?.venue.size && !query.saved?.producer.size;
+  if (nearby.matches.length + nearby.unknown.length === 0 && !nothingSaved) {
+    nearby.nearestBeyond = places.nearest(
+      query.centre,
+      (place) => isWanted(place) && (open === 'any' || stateOf(place) !== 'closed'),
+    );
+  }
+  return nearby;
+}
