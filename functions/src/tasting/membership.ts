@@ -1,0 +1,108 @@
+import { FieldPath, type Transaction } from 'firebase-admin/firestore';
+import type { CheckedInput } from '../../../domain/calls';
+import { Refusal } from '../../../domain/calls/refusal';
+import type { FlightInvitation } from '../../../domain/tasting/calls';
+import { FLIGHT_LIMITS, type Flight } from '../../../domain/tasting/flights';
+import { isBlocked } from '../friends/blocks';
+import { withdrawInvites } from '../friends/inbox';
+import { codeRef, lookUpCode } from '../shared/codes';
+import type { CallContext } from '../shared/feature';
+import { db } from '../shared/firebase';
+import { readDisplayName } from '../shared/users';
+import { flights, flightsOf, readFlight, rewriteNotes, secretRef } from './flightStore';
+
+async function readJoinable(transaction: Transaction, code: string, uid: string): Promise<Flight> {
+  const flightId = await lookUpCode('flight', code);
+  const flight = flightId ? await readFlight(transaction, flightId) : undefined;
+  // A blocked person is told no more than someone who mistyped the code.
+  if (!flight || (await isBlocked(uid, flight.hostId, transaction)))
+    throw new Refusal('tasting.errors.flightNotFound');
+  if (flight.memberIds.includes(uid)) return flight;
+  if (flight.state === 'closed') throw new Refusal('tasting.errors.flightClosed');
+  if (flight.memberIds.length >= FLIGHT_LIMITS.tasters)
+    throw new Refusal('tasting.errors.flightFull');
+  return flight;
+}
+
+export async function previewFlight(
+  { code }: CheckedInput<'previewFlight'>,
+  { uid }: CallContext,
+): Promise<FlightInvitation> {
+  const flight = await db.runTransaction((transaction) => readJoinable(transaction, code, uid), {
+    readOnly: true,
+  });
+  return {
+    flightId: flight.id,
+    name: flight.name,
+    hostName: flight.tasters[flight.hostId]?.name ?? '',
+    blind: flight.blind,
+    drinks: flight.slots.length,
+    joined: flight.memberIds.includes(uid),
+  };
+}
+
+export async function joinFlight({ code }: CheckedInput<'joinFlight'>, { uid }: CallContext) {
+  const name = await readDisplayName(uid);
+  return db.runTransaction(async (transaction) => {
+    const { id, memberIds, tasters } = await readJoinable(transaction, code, uid);
+    if (!memberIds.includes(uid)) {
+      transaction.update(flights.doc(id), {
+        memberIds: [...memberIds, uid],
+        tasters: { ...tasters, [uid]: { name, marks: {} } },
+      });
+    }
+    return { flightId: id };
+  });
+}
+
+/** Their notes become personal ones. A flight ends with its host, and everyone keeps their notes. */
+async function removeTaster(flightId: string, uid: string): Promise<void> {
+  const endedCode = await db.runTransaction(async (transaction) => {
+    const flight = await readFlight(transaction, flightId);
+    if (!flight?.memberIds.includes(uid)) return undefined;
+    const isHost = flight.hostId === uid;
+    await rewriteNotes(transaction, flight, isHost ? flight.memberIds : [uid], (note) => ({
+      ...note,
+      flight: undefined,
+    }));
+    if (isHost) {
+      transaction
+        .delete(flights.doc(flightId))
+        .delete(secretRef(flightId))
+        .delete(codeRef('flight', flight.code));
+      return flight.code;
+    }
+    const { [uid]: _gone, ...tasters } = flight.tasters;
+    transaction.update(flights.doc(flightId), {
+      tasters,
+      memberIds: flight.memberIds.filter((id) => id !== uid),
+    });
+    return undefined;
+  });
+  if (endedCode) await withdrawInvites({ kind: 'flight', id: endedCode });
+}
+
+export const leaveFlight = ({ flightId }: CheckedInput<'leaveFlight'>, { uid }: CallContext) =>
+  removeTaster(flightId, uid);
+
+export async function leaveAllFlights(uid: string): Promise<void> {
+  for (const { id } of await flightsOf(uid)) await removeTaster(id, uid);
+}
+
+/** Whichever of the two is the guest leaves the other's flights. */
+export async function separateTasters(one: string, other: string): Promise<void> {
+  for (const { id, hostId, memberIds } of await flightsOf(one)) {
+    if (hostId === other) await removeTaster(id, one);
+    else if (hostId === one && memberIds.includes(other)) await removeTaster(id, other);
+  }
+}
+
+export async function renameTaster(uid: string, name: string): Promise<void> {
+  for (const { id } of await flightsOf(uid)) {
+    await db.runTransaction(async (transaction) => {
+      const flight = await readFlight(transaction, id);
+      if (flight?.tasters[uid])
+        transaction.update(flights.doc(id), new FieldPath('tasters', uid, 'name'), name);
+    });
+  }
+}
