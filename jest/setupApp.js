@@ -29,6 +29,7 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
   },
 }));
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('expo-file-system', () => ({}));
 jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
 jest.mock('react-native-change-icon', () => ({
   getIcon: jest.fn(async () => 'Default'),
@@ -40,6 +41,7 @@ jest.mock('react-native-device-info', () =>
 );
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
+jest.mock('react-native-nitro-sound', () => ({}));
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('react-native-quick-crypto', () => ({ install: jest.fn(), Buffer }));
 jest.mock(
@@ -50,3 +52,5 @@ jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: t
 jest.mock('react-native-view-shot', () => ({
   captureRef: jest.fn(async () => 'data:image/png;base64,'),
 }));
+jest.mock('react-native-vision-camera', () => ({}));
+jest.mock('react-native-vision-camera-barcode-scanner', () => ({}));

@@ -1,4 +1,4 @@
-import type { ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 
 export interface GradientProps extends ViewProps {
@@ -11,6 +11,20 @@ export interface GradientProps extends ViewProps {
 const START = { x: 0, y: 0 };
 const ENDS = { down: { x: 0, y: 1 }, right: { x: 1, y: 0 }, diagonal: { x: 1, y: 1 } };
 
-export function Gradient({ colors, direction = 'down', ...view }: GradientProps) {
-  return <LinearGradient {...view} colors={[...colors]} start={START} end={ENDS[direction]} />;
+export function Gradient({ colors, direction = 'down', style, children, ...view }: GradientProps) {
+  // The library's view predates the New Architecture, under which padding would inset its fill.
+  return (
+    <View {...view} style={[styles.clip, style]}>
+      <LinearGradient
+        colors={[...colors]}
+        start={START}
+        end={ENDS[direction]}
+        pointerEvents="none"
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ clip: { overflow: 'hidden' } });
