@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { RECORD_TYPES } from '../kinds';
 import type { PackFiles } from '../tables';
 import type { ReadPack } from './rowTable';
 
@@ -33,10 +32,10 @@ export const headSchema = z.object({
   edition: hashSchema.nullable(),
   /** The packs hold every record whose `updatedAt` is at most this. */
   packedAt: z.int(),
-  /** The `updatedAt` of each type's latest edit. */
-  editedAt: z.record(z.enum(RECORD_TYPES), z.int()),
   /** The latest time given to an edit or a packing. It only goes forward. */
   clock: z.int(),
+  /** The edition of the folder that was last published to the end. */
+  publishedFrom: hashSchema.nullable(),
 });
 
 export type PackEntry = z.infer<typeof packEntrySchema>;

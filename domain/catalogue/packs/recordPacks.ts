@@ -18,7 +18,7 @@ import { fieldsInSummary, summarise } from './summarise';
  * Record packs hold the fields that summaries leave out, a column each, in the summaries' order.
  * A cell is empty (no value), `'` and a string, `#` and the index of a common cell, or JSON.
  */
-export const RECORD_DIRECTORY = 'records';
+const RECORD_DIRECTORY = 'records';
 const TEXT = "'";
 const COMMON = '#';
 const MAX_COMMON_CELLS = 200;
@@ -31,6 +31,7 @@ interface Layout {
 }
 
 const recordTable = (type: RecordType) => `${RECORD_DIRECTORY}-${type}`;
+export const isRecordPack = (name: string) => name.startsWith(`${RECORD_DIRECTORY}-`);
 
 function cellOf(value: unknown): string {
   if (value === undefined) return '';

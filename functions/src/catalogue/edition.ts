@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { buildPacks } from '../../../domain/catalogue/packs/buildPacks';
 import { PACK_FORMAT, type Manifest } from '../../../domain/catalogue/packs/manifest';
-import { RECORD_DIRECTORY } from '../../../domain/catalogue/packs/recordPacks';
+import { isRecordPack } from '../../../domain/catalogue/packs/recordPacks';
 import type { Catalogue } from '../../../domain/catalogue/records';
 import { MAX_PACK_BYTES, type PackFiles } from '../../../domain/catalogue/tables';
 
@@ -22,7 +22,7 @@ export function buildEdition(catalogue: Catalogue): Edition {
     if (bytes > MAX_PACK_BYTES) {
       throw new Error(`Pack ${name} has ${bytes} bytes; the limit is ${MAX_PACK_BYTES}`);
     }
-    return { name, hash: sha256(text), bytes, core: !name.startsWith(RECORD_DIRECTORY) };
+    return { name, hash: sha256(text), bytes, core: !isRecordPack(name) };
   });
   return { manifest: { format: PACK_FORMAT, packs }, files };
 }

@@ -1,0 +1,112 @@
+import type { RecordType } from '../kinds';
+import { readerOf } from '../packs/manifest';
+import { openTables } from '../packs/openTables';
+import type { CatalogueTables } from '../tables';
+import { fetchLatest, loadHeld, storeHeld, type HeldCatalogue } from './heldCatalogue';
+import { oneAtATime } from './oneAtATime';
+import { createPackShelf } from './packShelf';
+import type { CataloguePorts } from './ports';
+import { problemOf, type CatalogueProblem } from './problems';
+import { createRecordDownload, type DownloadState } from './recordDownload';
+import { findRecord } from './recordReader';
+
+export interface CatalogueState {
+  /** Undefined until the core packs are on the phone; a new object after each change. */
+  tables?: CatalogueTables;
+  /** How much of the first fetch has arrived, from 0 to 1. */
+  progress?: number;
+  /** Why the last refresh failed. */
+  problem?: CatalogueProblem;
+}
+
+export type CatalogueKeeper = ReturnType<typeof createCatalogueKeeper>;
+
+/** Keeps a phone's copy of the catalogue. What is stored opens without waiting for the network. */
+export function createCatalogueKeeper(ports: CataloguePorts) {
+  const shelf = createPackShelf(ports);
+  const listeners = new Set<() => void>();
+  let held: HeldCatalogue | undefined;
+  let stored: HeldCatalogue | undefined;
+  let opening: Promise<void> | undefined;
+
+  const download = createRecordDownload(ports, shelf, () => held?.core.manifest, announce);
+  let state: CatalogueState = {};
+  let downloadState: DownloadState = download.state();
+
+  function announce(change?: CatalogueState) {
+    if (change) state = { ...state, ...change };
+    downloadState = download.state();
+    listeners.forEach((listener) => listener());
+  }
+
+  function adopt(next: HeldCatalogue) {
+    held = next;
+    announce({ tables: openTables(readerOf(next.core.files), next.edits), progress: undefined });
+  }
+
+  async function load() {
+    await shelf.takeStock();
+    await download.load().catch(() => {});
+    stored = await loadHeld(ports, shelf);
+    adopt(stored);
+  }
+  // With nothing usable in the store, the next refresh fetches whatever is missing.
+  const open = () => (opening ??= load().catch(() => {}));
+
+  async function catchUp() {
+    const next = await fetchLatest(
+      ports,
+      shelf,
+      held,
+      (progress) => held || announce({ progress }),
+    );
+    if (next !== held) {
+      // A whole download gives way only to another whole one.
+      if (download.state().status === 'done') await download.fetchFor(next.core.manifest);
+      adopt(next);
+    }
+    if (next !== stored) await storeHeld(ports, shelf, next);
+    stored = next;
+  }
+
+  /** Never rejects: a failure leaves the last good catalogue, and is told in `problem`. */
+  const refresh = oneAtATime(async () => {
+    await open();
+    if (state.problem) announce({ problem: undefined });
+    await catchUp().catch((error: unknown) => announce({ problem: problemOf(error) }));
+    void download.resume();
+  });
+
+  async function readRecord<Type extends RecordType>(type: Type, id: string) {
+    await open();
+    try {
+      return await findRecord({ held, shelf, server: ports.server }, type, id);
+    } finally {
+      // The read may have found a stored pack damaged.
+      if (download.state().status !== downloadState.status) void download.resume();
+    }
+  }
+
+  async function startDownload() {
+    await open();
+    await download.start();
+    // The server drops an edition's packs some time after replacing it.
+    if (downloadState.problem === 'damaged') await refresh();
+  }
+
+  function subscribe(listener: () => void) {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  }
+
+  return {
+    open,
+    refresh,
+    readRecord,
+    startDownload,
+    removeDownload: download.remove,
+    subscribe,
+    getState: () => state,
+    getDownload: () => downloadState,
+  };
+}
