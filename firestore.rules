@@ -55,7 +55,7 @@ service cloud.firestore {
       }
 
       match /{serverWritten}/{id} {
-        allow read: if serverWritten in ['grids', 'attempts', 'reviewItems', 'blocks', 'inbox', 'producerSeats']
+        allow read: if serverWritten in ['grids', 'attempts', 'reviewItems', 'friendList', 'blocks', 'inbox', 'producerSeats']
           && isOwner(uid);
       }
     }

@@ -3,7 +3,13 @@ import { defineCall } from '../calls/defineCall';
 import { codeSchema } from '../codes';
 import { documentIdSchema as id, linkTargetSchema } from '../links';
 import type { Person, Relation } from './friendship';
-import { MAX_GROUP_NAME_LENGTH, MAX_GROUPS, MAX_RECIPIENTS, MAX_REPORT_LENGTH, MAX_TITLE_LENGTH } from './limits';
+import {
+  MAX_GROUP_NAME_LENGTH,
+  MAX_GROUPS,
+  MAX_RECIPIENTS,
+  MAX_REPORT_LENGTH,
+  MAX_TITLE_LENGTH,
+} from './limits';
 import { REPORT_REASONS } from './report';
 
 const byCode = z.object({ code: codeSchema('friend') });
@@ -11,7 +17,9 @@ const aboutPerson = z.object({ userId: id });
 const aboutGroup = z.object({ groupId: id });
 const aboutItem = z.object({ itemId: z.string().regex(/^[A-Za-z0-9][\w-]{0,299}$/) });
 
-export const groupNameForm = z.object({ name: z.string().trim().min(1).max(MAX_GROUP_NAME_LENGTH) });
+export const groupNameForm = z.object({
+  name: z.string().trim().min(1).max(MAX_GROUP_NAME_LENGTH),
+});
 export const reportForm = z.object({
   reason: z.enum(REPORT_REASONS),
   details: z.string().trim().max(MAX_REPORT_LENGTH),
@@ -36,7 +44,10 @@ export const friendsCalls = {
   lookUpFriendCode: defineCall<CodeOwner>()({ input: byCode, perHour: 200 }),
   resetFriendCode: defineCall()({ input: byCode, perHour: 10 }),
   requestFriend: defineCall<Relation>()({ input: byCode, perHour: 200 }),
-  requestPeopleAt: defineCall()({ input: z.object({ place: placeSchema, only: id.optional() }), perHour: 60 }),
+  requestPeopleAt: defineCall()({
+    input: z.object({ place: placeSchema, only: id.optional() }),
+    perHour: 60,
+  }),
   acceptFriend: defineCall()({ input: aboutPerson, perHour: 600 }),
   dropFriendRequest: defineCall()({ input: aboutPerson, perHour: 600 }),
   removeFriend: defineCall()({ input: aboutPerson, perHour: 600 }),
@@ -46,7 +57,10 @@ export const friendsCalls = {
     perHour: 200,
   }),
   unblockUser: defineCall()({ input: aboutPerson, perHour: 200 }),
-  reportUser: defineCall()({ input: aboutPerson.extend({ reportId: id, ...reportForm.shape }), perHour: 20 }),
+  reportUser: defineCall()({
+    input: aboutPerson.extend({ reportId: id, ...reportForm.shape }),
+    perHour: 20,
+  }),
 
   createGroup: defineCall()({ input: aboutGroup.extend(groupNameForm.shape), perHour: 30 }),
   renameGroup: defineCall()({ input: aboutGroup.extend(groupNameForm.shape), perHour: 60 }),

@@ -69,7 +69,10 @@ export function withoutPerson(group: Group, uid: string): Group | undefined {
   const memberIds = group.memberIds.filter((id) => id !== uid);
   const ownerId = group.ownerId === uid ? memberIds[0] : group.ownerId;
   if (!ownerId) return undefined;
-  return withoutInvites({ ...group, memberIds, ownerId }, ({ userId, byId }) => userId === uid || byId === uid);
+  return withoutInvites(
+    { ...group, memberIds, ownerId },
+    ({ userId, byId }) => userId === uid || byId === uid,
+  );
 }
 
 /** A block ends invites between the two, and puts the blocked person out of the blocker's group. */
@@ -78,6 +81,7 @@ export function afterBlock(group: Group, blockerId: string, blockedId: string): 
   const pair = [blockerId, blockedId];
   return withoutInvites(
     group,
-    ({ userId, byId }) => pair.includes(userId) && (pair.includes(byId) || group.ownerId === blockedId),
+    ({ userId, byId }) =>
+      pair.includes(userId) && (pair.includes(byId) || group.ownerId === blockedId),
   );
 }

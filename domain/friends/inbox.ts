@@ -28,17 +28,29 @@ export interface InboxEntry {
 export const targetKeyOf = ({ kind, id }: InboxTarget) => `${kind}_${id}`;
 
 /** Sending the same thing again replaces the item, so a retry never doubles it. */
-export const inboxItemId = (fromId: string, target: InboxTarget) => `${fromId}_${targetKeyOf(target)}`;
+export const inboxItemId = (fromId: string, target: InboxTarget) =>
+  `${fromId}_${targetKeyOf(target)}`;
 
 /** Requests first, as someone is waiting on them; then newest first. */
-export function inboxEntries(uid: string, pending: readonly Friendship[], items: readonly InboxItem[]): InboxEntry[] {
+export function inboxEntries(
+  uid: string,
+  pending: readonly Friendship[],
+  items: readonly InboxItem[],
+): InboxEntry[] {
   const newestFirst = (a: InboxEntry, b: InboxEntry) => b.at - a.at;
   const requests = pending
     .filter(({ requesterId }) => requesterId !== uid)
     .map((friendship): InboxEntry => {
       const from = otherPerson(friendship, uid);
       const target = { kind: 'request', id: from.id } as const;
-      return { id: `request_${from.id}`, from, target, title: '', opened: false, at: friendship.at };
+      return {
+        id: `request_${from.id}`,
+        from,
+        target,
+        title: '',
+        opened: false,
+        at: friendship.at,
+      };
     });
   const sent = items.map(({ fromId, fromName, target, title, opened, at }) => ({
     id: inboxItemId(fromId, target),

@@ -7,6 +7,8 @@ import { features } from './features';
 import { dispatch } from './shared/dispatch';
 import { profileRef } from './shared/users';
 
+export { links } from './friends/links';
+
 const MAX_REQUEST_BYTES = 100_000;
 
 const ERROR_CODES: Partial<Record<Reason, FunctionsErrorCode>> = {

@@ -1,4 +1,9 @@
-import notifee, { AndroidImportance, AuthorizationStatus, EventType, type Event } from '@notifee/react-native';
+import notifee, {
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+  type Event,
+} from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { escapeHtml } from '../../domain/escapeHtml';
 import { reportError } from './crashReports';
@@ -27,8 +32,15 @@ export async function askToNotify(): Promise<boolean> {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
-export async function showNotification({ id, title, body }: PushMessage, channelName: string): Promise<void> {
-  const channelId = await notifee.createChannel({ id: 'inbox', name: channelName, importance: AndroidImportance.HIGH });
+export async function showNotification(
+  { id, title, body }: PushMessage,
+  channelName: string,
+): Promise<void> {
+  const channelId = await notifee.createChannel({
+    id: 'inbox',
+    name: channelName,
+    importance: AndroidImportance.HIGH,
+  });
   // Android reads a notification's text as HTML.
   const asText = Platform.OS === 'android' ? escapeHtml : String;
   await notifee.displayNotification({
@@ -46,7 +58,9 @@ export function watchNotificationTaps(listener: TapListener): () => void {
   earlyTap = undefined;
   if (early) listener(early);
   else if (Platform.OS === 'android') {
-    notifee.getInitialNotification().then((initial) => tapped(initial?.notification.id), reportError);
+    notifee
+      .getInitialNotification()
+      .then((initial) => tapped(initial?.notification.id), reportError);
   }
   return () => {
     tapListener = undefined;

@@ -14,7 +14,10 @@ export function QrCamera({ active, torch, onRead, onReady, onUnavailable }: QrCa
 
   // The library's hook gives the same answer for "still looking" and "no camera".
   useEffect(() => {
-    getDefaultCameraDevice('back').then((found) => (found ? setDevice(found) : onUnavailable()), onUnavailable);
+    getDefaultCameraDevice('back').then(
+      (found) => (found ? setDevice(found) : onUnavailable()),
+      onUnavailable,
+    );
   }, [onUnavailable]);
 
   if (!device) return null;

@@ -6,7 +6,8 @@ const FRAME_MS = 150;
 
 function readFrame(video: HTMLVideoElement): string[] {
   const { videoWidth: width, videoHeight: height } = video;
-  const canvas = width > 0 && new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
+  const canvas =
+    width > 0 && new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
   if (!canvas) return [];
   canvas.drawImage(video, 0, 0);
   const { data } = canvas.getImageData(0, 0, width, height);
@@ -21,10 +22,12 @@ export function QrCamera({ active, onRead, onReady, onUnavailable }: QrCameraPro
 
   useEffect(() => {
     if (!active) return;
-    const opening = navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment' } }).then((stream) => {
-      if (video.current) video.current.srcObject = stream;
-      return stream;
-    }, onUnavailable);
+    const opening = navigator.mediaDevices
+      .getUserMedia({ video: { facingMode: 'environment' } })
+      .then((stream) => {
+        if (video.current) video.current.srcObject = stream;
+        return stream;
+      }, onUnavailable);
     const timer = setInterval(() => read(), FRAME_MS);
     return () => {
       clearInterval(timer);

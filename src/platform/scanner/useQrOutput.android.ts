@@ -1,6 +1,9 @@
 import { useRef } from 'react';
 import type { CameraOutput } from 'react-native-vision-camera';
-import { useBarcodeScannerOutput, type TargetBarcodeFormat } from 'react-native-vision-camera-barcode-scanner';
+import {
+  useBarcodeScannerOutput,
+  type TargetBarcodeFormat,
+} from 'react-native-vision-camera-barcode-scanner';
 import { reportError } from '../crashReports';
 
 // A new array on each render would rebuild the camera session.
