@@ -23,7 +23,17 @@ export type Grid = z.infer<typeof customGridSchema>;
 export type GridField = Grid['fields'][number];
 
 /** What the Standard grids rate from 1 to 5. */
-export const TRAITS = ['sweetness', 'acidity', 'tannin', 'bitterness', 'umami', 'fizz', 'warmth', 'body', 'finish'] as const;
+export const TRAITS = [
+  'sweetness',
+  'acidity',
+  'tannin',
+  'bitterness',
+  'umami',
+  'fizz',
+  'warmth',
+  'body',
+  'finish',
+] as const;
 export type Trait = (typeof TRAITS)[number];
 export type StandardFieldId = Trait | 'look' | 'aromas' | 'comments';
 
@@ -38,9 +48,13 @@ const TRAITS_OF: Record<Category, Trait[]> = {
 };
 
 /** A Standard grid's id is its category. */
-export const categoryOfGrid = (gridId: string) => CATEGORIES.find((category) => category === gridId);
+export const categoryOfGrid = (gridId: string) =>
+  CATEGORIES.find((category) => category === gridId);
 
-export function standardFields(category: Category, labelOf: (id: StandardFieldId) => string): GridField[] {
+export function standardFields(
+  category: Category,
+  labelOf: (id: StandardFieldId) => string,
+): GridField[] {
   const field = (id: StandardFieldId, type: FieldType) => ({ id, type, label: labelOf(id) });
   return [
     field('aromas', 'aroma'),

@@ -35,7 +35,9 @@ export const noteSchema = pouredSchema.extend({
     .refine((values) => Object.keys(values).length <= GRID_LIMITS.fields),
   score: scoreSchema.optional(),
   /** Absent from a personal note. While a flight is blind, `drinkName` is its name and the letter. */
-  flight: z.object({ id: z.string().max(40), slot: z.string().length(1), closed: z.boolean() }).optional(),
+  flight: z
+    .object({ id: z.string().max(40), slot: z.string().length(1), closed: z.boolean() })
+    .optional(),
 });
 export type Note = z.infer<typeof noteSchema>;
 

@@ -48,7 +48,9 @@ export class SyncedCollection<Body> {
     return this.commit((entries) => {
       const updatedAt = entries.get(id)?.updatedAt ?? 0;
       const after = Math.max(updatedAt, (this.cursor?.seconds ?? 0) * 1000);
-      return [{ id, updatedAt, body, waiting: true, undated: { phoneTime: this.phoneNow(), after } }];
+      return [
+        { id, updatedAt, body, waiting: true, undated: { phoneTime: this.phoneNow(), after } },
+      ];
     });
   }
 
@@ -86,7 +88,11 @@ export class SyncedCollection<Body> {
   private async push() {
     for (const sent of this.outbox()) {
       if (sent.undated) continue;
-      const held = await this.remote.push({ id: sent.id, updatedAt: sent.updatedAt, body: sent.body });
+      const held = await this.remote.push({
+        id: sent.id,
+        updatedAt: sent.updatedAt,
+        body: sent.body,
+      });
       await this.commit((entries) =>
         held.filter(({ id }) => entries.get(id) === sent || !entries.get(id)?.waiting),
       );
@@ -94,7 +100,7 @@ export class SyncedCollection<Body> {
   }
 
   private async pull() {
-    for (let more = true; more; ) {
+    for (let more = true; more;) {
       const page = await this.remote.pull(this.cursor);
       // A waiting entry is settled when it is sent: the server then says which version won.
       await this.commit(
