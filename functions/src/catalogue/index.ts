@@ -1,4 +1,3 @@
 import type { Feature } from '../shared/feature';
-import { foldEdits } from './foldEdits';
 
-export const catalogue: Feature = { handlers: {}, sweep: foldEdits };
+export const catalogue: Feature = { handlers: {} };
