@@ -11,6 +11,8 @@ import { createRecordDownload, type DownloadState } from './recordDownload';
 import { findRecord } from './recordReader';
 
 export interface CatalogueState {
+  /** The phone's store has been read, so missing `tables` have to be fetched. */
+  opened?: boolean;
   /** Undefined until the core packs are on the phone; a new object after each change. */
   tables?: CatalogueTables;
   /** How much of the first fetch has arrived, from 0 to 1. */
@@ -51,7 +53,10 @@ export function createCatalogueKeeper(ports: CataloguePorts) {
     adopt(stored);
   }
   // With nothing usable in the store, the next refresh fetches whatever is missing.
-  const open = () => (opening ??= load().catch(() => {}));
+  const open = () =>
+    (opening ??= load()
+      .catch(() => {})
+      .then(() => announce({ opened: true })));
 
   async function catchUp() {
     const next = await fetchLatest(
