@@ -54,6 +54,79 @@ service cloud.firestore {
         allow create, update: if isOwner(uid) && isSettings(request.resource.data);
       }
 
+      // The last write wins, and none may be dated so far ahead that it would beat later ones.
+      function isLatestVersion(data) {
+        return data.version == 1
+          && data.syncedAt == request.time
+          && data.updatedAt is int
+          && data.updatedAt <= request.time.toMillis() + 300000
+          && (resource == null || data.updatedAt > resource.data.updatedAt);
+      }
+
+      // A deletion stays as a document, so that the owner's other phones hear of it.
+      function isTombstone(data) {
+        return data.deleted == true && data.size() == 4;
+      }
+
+      match /notes/{noteId} {
+        function isAnswer(answer) {
+          return answer is string ? answer.size() <= 4000
+            : answer is list ? answer.size() <= 100 && answer.join('').size() <= 3200
+            : answer is int && answer >= 1 && answer <= 5;
+        }
+
+        // Rules have no loops, so the list is padded to its greatest length.
+        function areAnswers(values) {
+          let all = values.values().concat([1, 1, 1, 1, 1, 1, 1, 1, 1, 1, 1, 1]);
+          return values.size() <= 12 && values.keys().join('').size() <= 480
+            && isAnswer(all[0]) && isAnswer(all[1]) && isAnswer(all[2]) && isAnswer(all[3])
+            && isAnswer(all[4]) && isAnswer(all[5]) && isAnswer(all[6]) && isAnswer(all[7])
+            && isAnswer(all[8]) && isAnswer(all[9]) && isAnswer(all[10]) && isAnswer(all[11]);
+        }
+
+        function isBetween(value, least, most) {
+          return value is int && value >= least && value <= most;
+        }
+
+        function isNote(data) {
+          return data.deleted == false
+            && data.keys().hasOnly(['version', 'updatedAt', 'syncedAt', 'deleted', 'createdAt', 'drinkId',
+              'drinkName', 'producerName', 'category', 'vintage', 'gridId', 'customGrid', 'values', 'score'])
+            && data.createdAt is int
+            && data.get('drinkId', 'none').matches('[a-z0-9][a-z0-9-]{0,63}')
+            && isText(data.drinkName, 200) && data.drinkName.trim() != ''
+            && isText(data.get('producerName', ''), 200)
+            && data.get('category', 'wine') in ['wine', 'beer', 'spirits', 'sake', 'mead', 'cider']
+            && isBetween(data.get('vintage', 1700), 1700, 2200)
+            && isBetween(data.get('score', 0), 0, 100)
+            && isText(data.gridId, 40)
+            && isText(data.get('customGrid', ''), 6000)
+            && areAnswers(data['values']);
+        }
+
+        allow read: if isOwner(uid);
+        // An id with an underscore is a flight's note, which goes through the server.
+        allow create, update: if isOwner(uid)
+          && noteId.matches('[A-Za-z0-9-]{1,64}')
+          && isLatestVersion(request.resource.data)
+          && (isTombstone(request.resource.data) || isNote(request.resource.data));
+      }
+
+      match /saves/{saveId} {
+        function isSave(data) {
+          return data.deleted == false
+            && hasExactly(['version', 'updatedAt', 'syncedAt', 'deleted', 'kind', 'targetType', 'targetId', 'at'])
+            && [data.kind, data.targetType, data.targetId] == saveId.split('_')
+            && data.at is int;
+        }
+
+        allow read: if isOwner(uid);
+        allow create, update: if isOwner(uid)
+          && saveId.matches('(liked|tasted|visited)_(producer|drink|venue|region)_[a-z0-9][a-z0-9-]{0,63}')
+          && isLatestVersion(request.resource.data)
+          && (isTombstone(request.resource.data) || isSave(request.resource.data));
+      }
+
       match /{serverWritten}/{id} {
         allow read: if serverWritten in ['grids', 'attempts', 'reviewItems', 'friendList', 'blocks', 'inbox', 'producerSeats']
           && isOwner(uid);
