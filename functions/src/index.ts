@@ -27,7 +27,8 @@ export const api = onCall(
       if (rawRequest.rawBody.length > MAX_REQUEST_BYTES)
         throw new Refusal('common.errors.tooLarge');
       const signIn = auth && { uid: auth.uid, signedInAt: auth.token.auth_time * SECOND };
-      return await dispatch(data, signIn, Date.now());
+      // The SDK would send an undefined field as null.
+      return JSON.parse(JSON.stringify((await dispatch(data, signIn, Date.now())) ?? null));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       const { reason } = error;

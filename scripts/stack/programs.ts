@@ -38,7 +38,7 @@ export function findBrowser(): string {
 export async function runProgram(
   command: string,
   args: string[],
-  env: NodeJS.ProcessEnv = {},
+  env: Record<string, string> = {},
 ): Promise<void> {
   const child = spawn(command, args, { stdio: 'inherit', env: { ...process.env, ...env } });
   const [status] = await once(child, 'exit');

@@ -8,7 +8,9 @@ export function toneFile(pitches: readonly number[], millisecondsEach: number): 
   const bytes = new Uint8Array(HEADER_BYTES + 2 * samplesEach * pitches.length);
   const view = new DataView(bytes.buffer);
 
-  bytes.set(new TextEncoder().encode('RIFF....WAVEfmt ....................data'));
+  bytes.set(
+    Array.from('RIFF....WAVEfmt ....................data', (letter) => letter.charCodeAt(0)),
+  );
   view.setUint32(4, bytes.length - 8, true);
   view.setUint32(16, 16, true); // Length of the format chunk
   view.setUint16(20, 1, true); // Uncompressed

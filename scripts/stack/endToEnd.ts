@@ -1,0 +1,21 @@
+import { TEST_OFFSET } from './ports';
+import { findBrowser, runProgram } from './programs';
+import { buildCatalogue, seedContent } from './seed';
+import { withTestEmulators } from './testEmulators';
+
+const BUILT_CATALOGUE = '.cache/test-catalogue';
+
+/** Runs Playwright on a fresh build of the preview. `TEST_CATALOGUE` names another built catalogue. */
+export async function runEndToEnd(args: string[]): Promise<void> {
+  findBrowser();
+  const { TEST_CATALOGUE } = process.env;
+  await Promise.all([
+    TEST_CATALOGUE ??
+      buildCatalogue(BUILT_CATALOGUE, ['--csv', 'e2e/fixtures/venues.csv']).catch(console.error),
+    runProgram('vite', ['build', 'web'], { PORT_OFFSET: String(TEST_OFFSET) }),
+  ]);
+  await withTestEmulators(async () => {
+    await seedContent(TEST_CATALOGUE ?? BUILT_CATALOGUE).catch(console.error);
+    await runProgram('playwright', ['test', ...args]);
+  });
+}

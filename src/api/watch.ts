@@ -1,0 +1,59 @@
+import {
+  onSnapshot,
+  type DocumentReference,
+  type Query,
+  type QuerySnapshot,
+} from 'firebase/firestore';
+import { translateError } from './errors';
+
+export interface Watcher<Value> {
+  /** Only ever what the server has confirmed. */
+  onValue(value: Value): void;
+  /** Firestore has lost the server, or has it again. */
+  onLive?(live: boolean): void;
+  /** The watch is dead after this. */
+  onError(error: unknown): void;
+}
+
+/** Starts listening, and returns the way to stop. */
+export type Watch<Value> = (watcher: Watcher<Value>) => () => void;
+export type WithId<Data> = Data & { id: string };
+
+// Losing the network raises no error; it shows only in a snapshot's metadata.
+const WITH_METADATA = { includeMetadataChanges: true };
+
+function observe<Snapshot extends { metadata: { fromCache: boolean } }, Value>(
+  watcher: Watcher<Value>,
+  read: (snapshot: Snapshot) => Value,
+) {
+  return {
+    next(snapshot: Snapshot) {
+      const live = !snapshot.metadata.fromCache;
+      watcher.onLive?.(live);
+      if (live) watcher.onValue(read(snapshot));
+    },
+    error: (error: unknown) => watcher.onError(translateError(error)),
+  };
+}
+
+export function watchDocument<Data>(reference: DocumentReference): Watch<WithId<Data> | undefined> {
+  return (watcher) =>
+    onSnapshot(
+      reference,
+      WITH_METADATA,
+      observe(watcher, (snapshot) =>
+        snapshot.exists() ? { ...(snapshot.data() as Data), id: snapshot.id } : undefined,
+      ),
+    );
+}
+
+export function watchQuery<Data>(query: Query): Watch<WithId<Data>[]> {
+  return (watcher) =>
+    onSnapshot(
+      query,
+      WITH_METADATA,
+      observe(watcher, ({ docs }: QuerySnapshot) =>
+        docs.map((each) => ({ ...(each.data() as Data), id: each.id })),
+      ),
+    );
+}

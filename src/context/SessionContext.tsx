@@ -1,0 +1,93 @@
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { watchAccount, watchProfile } from '../api/account';
+import { endSignIn, watchSignIn, type SignIn } from '../api/signIn';
+import { useSignUpProgress } from '../hooks/account/useSignUpProgress';
+import type { Remote } from '../hooks/common/remote';
+import { useLive } from '../hooks/common/useLive';
+import { useStored } from '../hooks/common/useStored';
+import { reportError } from '../platform/crashReports';
+import { signOutOfGoogle } from '../platform/googleSignIn';
+import { storedMember, type Member } from '../storage/account';
+import { deviceStore } from '../storage/stores';
+import { requiredContext } from './requiredContext';
+
+type SessionState =
+  | { status: 'starting' | 'signedOut' }
+  /** Signed in, and waiting to hear whether there is an account. */
+  | { status: 'checking'; progress: Remote<unknown> }
+  | { status: 'needsAccount'; signIn: SignIn }
+  | { status: 'member'; member: Member };
+
+const [Context, useSession] = requiredContext<SessionState & { signOut(): Promise<void> }>(
+  'Session',
+);
+export { useSession };
+
+export function SessionProvider({ children }: { children: ReactNode }) {
+  const [remembered, remember, loaded] = useStored<Member | undefined>(
+    deviceStore,
+    storedMember,
+    undefined,
+  );
+  // Firebase can take a minute to answer on a weak signal; until then the remembered member stands.
+  const [firebase, setFirebase] = useState<{ signIn: SignIn | undefined }>();
+  useEffect(() => watchSignIn((signIn) => setFirebase({ signIn })), []);
+
+  const signIn = firebase?.signIn;
+  const uid = signIn?.uid;
+  const accountWatch = useLive(useMemo(() => (uid ? watchAccount(uid) : undefined), [uid]));
+  const account = accountWatch.value;
+  const mayReadProfile = account?.suspended === false;
+  const liveName = useLive(
+    useMemo(() => (uid && mayReadProfile ? watchProfile(uid) : undefined), [uid, mayReadProfile]),
+  ).value?.displayName;
+  const hasNoAccount = accountWatch.status === 'ready' && !account;
+
+  useEffect(() => {
+    if (!firebase) return;
+    remember((before) => {
+      const known = before?.uid === signIn?.uid ? before : undefined;
+      if (!signIn || hasNoAccount) return undefined;
+      const displayName = liveName ?? known?.displayName ?? (account?.suspended ? '' : undefined);
+      if (!account || displayName === undefined) return known;
+      return {
+        uid: signIn.uid,
+        email: signIn.email,
+        hasPassword: signIn.hasPassword,
+        displayName,
+        account,
+      };
+    });
+  }, [account, firebase, hasNoAccount, liveName, remember, signIn]);
+
+  // The next person to sign up on this phone must pass the gate themselves.
+  const { age, forgetAge } = useSignUpProgress();
+  useEffect(() => {
+    if (remembered && age) forgetAge();
+  }, [age, forgetAge, remembered]);
+
+  const signOut = useCallback(async () => {
+    setFirebase({ signIn: undefined });
+    await Promise.all([
+      remember(() => undefined),
+      endSignIn(),
+      signOutOfGoogle().catch(reportError),
+    ]);
+  }, [remember]);
+
+  const session = useMemo(() => {
+    function describe(): SessionState {
+      if (!loaded) return { status: 'starting' };
+      if (remembered && (!firebase || remembered.uid === uid))
+        return { status: 'member', member: remembered };
+      if (!firebase) return { status: 'starting' };
+      if (!signIn) return { status: 'signedOut' };
+      return hasNoAccount
+        ? { status: 'needsAccount', signIn }
+        : { status: 'checking', progress: accountWatch };
+    }
+    return { ...describe(), signOut };
+  }, [accountWatch, firebase, hasNoAccount, loaded, remembered, signIn, signOut, uid]);
+
+  return <Context value={session}>{children}</Context>;
+}

@@ -1,0 +1,25 @@
+import { MemberProviders } from '../context/MemberProviders';
+import { useSession } from '../context/SessionContext';
+import { useLanguage } from '../hooks/account/useLanguage';
+import { CheckingAccountScreen } from '../screens/account/CheckingAccountScreen';
+import { MemberNavigator } from './MemberNavigator';
+import { OnboardingNavigator } from './OnboardingNavigator';
+
+/** The sign-in state selects the routes. */
+export function AppNavigator() {
+  const session = useSession();
+  if (session.status === 'starting') return null;
+  if (session.status !== 'member') return <VisitorNavigator />;
+  return (
+    <MemberProviders member={session.member}>
+      <MemberNavigator />
+    </MemberProviders>
+  );
+}
+
+function VisitorNavigator() {
+  const session = useSession();
+  if (!useLanguage('auto')) return null;
+  if (session.status === 'checking') return <CheckingAccountScreen progress={session.progress} />;
+  return <OnboardingNavigator signedIn={session.status === 'needsAccount'} />;
+}

@@ -1,0 +1,40 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import { accountScreens } from './routes/account';
+import { catalogueScreens } from './routes/catalogue';
+import { curationScreens } from './routes/curation';
+import { friendsScreens } from './routes/friends';
+import { learnScreens } from './routes/learn';
+import { nearMeScreens } from './routes/nearMe';
+import { searchScreens } from './routes/search';
+import { tastingScreens } from './routes/tasting';
+import { Tabs } from './Tabs';
+import { CONTAINER_PROPS, NO_HEADER } from './theme';
+
+const Stack = createNativeStackNavigator();
+
+const screens = {
+  Tabs,
+  ...accountScreens,
+  ...catalogueScreens,
+  ...curationScreens,
+  ...friendsScreens,
+  ...learnScreens,
+  ...nearMeScreens,
+  ...searchScreens,
+  ...tastingScreens,
+};
+
+/** One stack above the tabs, so any page can open from anywhere and covers the tab bar. */
+export function MemberNavigator() {
+  return (
+    <NavigationContainer {...CONTAINER_PROPS}>
+      <Stack.Navigator screenOptions={NO_HEADER}>
+        {Object.entries(screens).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,7 @@
+import type { Screens } from '../types';
+
+export type NearMeParams = {
+  NearMe: { regionId?: string } | undefined;
+};
+
+export const nearMeScreens: Screens<NearMeParams> = {};

@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/common';
+
+export function DiscoverScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen root title={t('common.tabs.discover')}>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { accountSchema, ageDetailsSchema } from '../../domain/account/account';
+import { settingsSchema } from '../../domain/account/settings';
+import { storedValue } from './storedValue';
+
+const memberSchema = z.object({
+  uid: z.string(),
+  email: z.string().nullable(),
+  hasPassword: z.boolean(),
+  displayName: z.string(),
+  account: accountSchema,
+});
+export type Member = z.infer<typeof memberSchema>;
+
+/** Who was last signed in, so that the app opens without waiting for the network. */
+export const storedMember = storedValue('member', 1, memberSchema);
+
+const signUpSchema = z.object({
+  age: ageDetailsSchema.optional(),
+  refusedOn: z.string().optional(),
+});
+export type SignUpProgress = z.infer<typeof signUpSchema>;
+export const storedSignUp = storedValue('signUp', 1, signUpSchema);
+
+/** The server's settings, and changes made here that it has not confirmed. */
+export const storedSettings = storedValue(
+  'settings',
+  1,
+  z.object({ confirmed: settingsSchema, unsent: settingsSchema.partial() }),
+);

@@ -1,0 +1,13 @@
+import { createAsyncStorage, type AsyncStorage } from '@react-native-async-storage/async-storage';
+
+export type Store = AsyncStorage;
+
+/** Firebase's own record of the sign-in. */
+export const authStore = createAsyncStorage('auth');
+/** What belongs to the phone and to no account. */
+export const deviceStore = createAsyncStorage('device');
+
+const userStores: Record<string, Store> = {};
+
+/** Everything one account keeps on this phone. Deleting the account clears it. */
+export const userStore = (uid: string) => (userStores[uid] ??= createAsyncStorage(`user-${uid}`));
