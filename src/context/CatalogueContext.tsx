@@ -1,15 +1,14 @@
-import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 import {
   createCatalogueKeeper,
   type CatalogueKeeper,
 } from '../../domain/catalogue/offline/catalogueKeeper';
 import { SECOND } from '../../domain/time';
-import { catalogueServer } from '../api/catalogue';
+import { catalogueServer, watchCatalogueHead } from '../api/catalogue';
 import { db } from '../api/firebase';
+import { useLive } from '../hooks/common/useLive';
 import { sha256 } from '../platform/sha256';
 import { catalogueStore } from '../storage/catalogue';
-import { useOnline } from './ConnectivityContext';
 import { requiredContext } from './requiredContext';
 
 const WEAK_SIGNAL_RETRY = 15 * SECOND;
@@ -27,27 +26,24 @@ const openKeeper = () =>
     now: Date.now,
   }));
 
-/** Opens the stored catalogue, and refreshes it at the start, on return and on reconnection. */
+/** Opens the stored catalogue at once, and keeps it up to date while the server is in reach. */
 export function CatalogueProvider({ children }: { children: ReactNode }) {
   const [keeper] = useState(openKeeper);
-  const online = useOnline();
+  const head = useLive(useMemo(() => watchCatalogueHead(db), []));
 
   useEffect(() => {
-    if (!online) return void keeper.open();
-    keeper.refresh();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') keeper.refresh();
-    });
-    // A weak signal comes and goes while the phone believes it is connected all along.
+    if (head.status === 'loading') keeper.open();
+    else keeper.refresh();
+  }, [keeper, head.status, head.value]);
+
+  useEffect(() => {
+    // A weak signal can lose a read without Firestore ever losing the server.
     const retries = setInterval(() => {
       const problems = [keeper.getState().problem, keeper.getDownload().problem];
       if (problems.includes('offline')) keeper.refresh();
     }, WEAK_SIGNAL_RETRY);
-    return () => {
-      subscription.remove();
-      clearInterval(retries);
-    };
-  }, [keeper, online]);
+    return () => clearInterval(retries);
+  }, [keeper]);
 
   return <Context value={keeper}>{children}</Context>;
 }

@@ -35,6 +35,9 @@ export function createRecordDownload(
   const missingFrom = (manifest?: Manifest) =>
     recordPacks(manifest).filter(({ hash }) => !shelf.has(hash));
 
+  const discardFor = (manifest?: Manifest) =>
+    shelf.discard(recordPacks(manifest).map(({ hash }) => hash));
+
   async function noteRequest() {
     request = { version: 1, at: now() };
     await shelf.write(REQUEST_KEY, JSON.stringify(request));
@@ -42,14 +45,16 @@ export function createRecordDownload(
 
   async function fetchFor(manifest?: Manifest) {
     const missing = missingFrom(manifest);
-    await inParallel(missing, PACKS_AT_ONCE, async ({ hash }) => {
-      // The user may remove the download at any moment.
-      const text = request && (await shelf.fetch(hash));
-      if (text && request) await shelf.keep(hash, text);
-      if (text && !request) await shelf.discard([hash]);
-      onChange();
-    });
-    if (request && missing.length > 0) await noteRequest();
+    try {
+      await inParallel(missing, PACKS_AT_ONCE, async ({ hash }) => {
+        if (request) await shelf.keep(hash, await shelf.fetch(hash));
+        onChange();
+      });
+      if (request && missing.length > 0) await noteRequest();
+    } finally {
+      // The user may have removed the download while these were on their way.
+      if (!request) await discardFor(manifest);
+    }
   }
 
   const resume = oneAtATime(async () => {
@@ -70,7 +75,7 @@ export function createRecordDownload(
   async function remove() {
     request = undefined;
     await store.removeMany([REQUEST_KEY]);
-    await shelf.discard(recordPacks(currentManifest()).map(({ hash }) => hash));
+    await discardFor(currentManifest());
     onChange();
   }
 

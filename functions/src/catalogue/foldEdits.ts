@@ -4,7 +4,7 @@ import { PACK_FORMAT } from '../../../domain/catalogue/packs/manifest';
 import { db } from '../shared/firebase';
 import { buildEdition, editionId } from './edition';
 import { beginPacking, headRef, readHead } from './head';
-import { deletePacksExcept, queryRecords, readPublished, uploadEdition } from './publishedPacks';
+import { deletePacksExcept, publishedRecords, queryRecords, readEdition, uploadEdition } from './publishedPacks';
 
 /** New packs cost every phone megabytes, while an edit costs it one read. */
 export const EDITS_WORTH_FOLDING = 500;
@@ -25,10 +25,10 @@ export async function foldEdits(now: number): Promise<void> {
   if ((await countEditsSince(packedAt)) < EDITS_WORTH_FOLDING) return;
 
   const head = await beginPacking(now);
-  const published = await readPublished(head);
+  const previous = await readEdition(head);
   const edits = await queryRecords((all) => all.where('updatedAt', '>', head.packedAt));
-  const edition = buildEdition(layOver(published.records, edits));
-  const { hashes } = await uploadEdition(edition, published.hashes, now);
+  const edition = buildEdition(layOver(await publishedRecords(previous), edits));
+  await uploadEdition(edition, previous, now);
 
   const swapped = await db.runTransaction(async (transaction) => {
     // A catalogue published meanwhile is newer than the one that these packs came from.
@@ -37,5 +37,5 @@ export async function foldEdits(now: number): Promise<void> {
     return true;
   });
   // The previous edition stays for phones that are part-way through it.
-  if (swapped) await deletePacksExcept([...hashes, ...published.hashes], now);
+  if (swapped) await deletePacksExcept([edition, previous], now);
 }

@@ -33,42 +33,45 @@ export const queryRecords = (select: (all: FirebaseFirestore.Query) => FirebaseF
     return docs.map((doc) => doc.data() as AnyRecord);
   });
 
-/**
- * The published records, and the packs that hold them. Packs that are damaged or of another
- * format are passed over for the documents, which are the source of truth.
- */
-export async function readPublished(head: Head): Promise<{ records: Catalogue; hashes: string[] }> {
+/** Undefined when there is none, or its packs are damaged or of another format. */
+export async function readEdition(head: Head): Promise<Edition | undefined> {
+  if (!head.edition || head.format !== PACK_FORMAT) return undefined;
   try {
-    if (head.edition && head.format === PACK_FORMAT) {
-      const manifest = parseManifest(await readPack(head.edition));
-      const files: PackFiles = {};
-      await inParallel(manifest.packs, PACKS_AT_ONCE, async ({ name, hash }) => {
-        files[name] = await readPack(hash);
-      });
-      const hashes = [head.edition, ...manifest.packs.map(({ hash }) => hash)];
-      return { records: unpackCatalogue(readerOf(files)), hashes };
-    }
+    const manifest = parseManifest(await readPack(head.edition));
+    const files: PackFiles = {};
+    await inParallel(manifest.packs, PACKS_AT_ONCE, async ({ name, hash }) => {
+      files[name] = await readPack(hash);
+    });
+    return { manifest, files };
   } catch (error) {
-    if (!(error instanceof DamagedPack)) throw error;
+    if (error instanceof DamagedPack) return undefined;
+    throw error;
   }
-  return { records: await queryRecords((all) => all), hashes: [] };
 }
 
-/** Stores an edition's packs, which no phone reads until the head names it. */
-export async function uploadEdition(edition: Edition, present: string[], now: number) {
+/** With no sound edition they come from the documents, which are the source of truth. */
+export const publishedRecords = async (edition: Edition | undefined): Promise<Catalogue> =>
+  edition ? unpackCatalogue(readerOf(edition.files)) : queryRecords((all) => all);
+
+const hashesOf = (edition?: Edition) =>
+  edition ? [editionId(edition), ...edition.manifest.packs.map(({ hash }) => hash)] : [];
+
+/** Stores the packs that `previous` lacks, and counts them. Phones wait for the head to name it. */
+export async function uploadEdition(edition: Edition, previous: Edition | undefined, now: number) {
   const texts = new Map(
     edition.manifest.packs.map(({ name, hash }) => [hash, edition.files[name]]),
   );
   texts.set(editionId(edition), JSON.stringify(edition.manifest));
-  const missing = [...texts].filter(([hash]) => !present.includes(hash));
-  await inParallel(missing, PACKS_AT_ONCE, ([hash, text]) =>
+  hashesOf(previous).forEach((hash) => texts.delete(hash));
+  await inParallel([...texts], PACKS_AT_ONCE, ([hash, text]) =>
     packs.doc(hash).set({ text, createdAt: now }),
   );
-  return { hashes: [...texts.keys()], uploaded: missing.length };
+  return texts.size;
 }
 
 /** Packs under a day old stay, since another packing may be about to name them. */
-export async function deletePacksExcept(keep: string[], now: number): Promise<void> {
+export async function deletePacksExcept(editions: (Edition | undefined)[], now: number) {
+  const keep = editions.flatMap(hashesOf);
   const { docs } = await packs
     .where('createdAt', '<', now - DAY)
     .select()

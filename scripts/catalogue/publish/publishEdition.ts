@@ -1,17 +1,17 @@
-import { isDeepStrictEqual } from 'node:util';
 import { EDITORS } from '../../../domain/catalogue/editors';
 import { countRecords } from '../../../domain/catalogue/packs/catalogues';
 import { PACK_FORMAT, readerOf } from '../../../domain/catalogue/packs/manifest';
 import { unpackCatalogue } from '../../../domain/catalogue/packs/recordPacks';
 import { buildEdition, editionId, type Edition } from '../../../functions/src/catalogue/edition';
-import { beginPacking, headRef } from '../../../functions/src/catalogue/head';
+import { beginPacking, headRef, readHead } from '../../../functions/src/catalogue/head';
 import {
   deletePacksExcept,
+  publishedRecords,
   queryRecords,
-  readPublished,
+  readEdition,
   uploadEdition,
 } from '../../../functions/src/catalogue/publishedPacks';
-import { reconcile } from './reconcile';
+import { changesFrom, reconcile } from './reconcile';
 import { writeDocuments } from './writeDocuments';
 
 export interface PublishOptions {
@@ -40,38 +40,36 @@ export async function publishEdition(
   source: Edition,
   { now, retireMissing = false, packsOnly = false, report = () => {} }: PublishOptions,
 ): Promise<PublishResult | undefined> {
-  const head = await beginPacking(now);
-  const published = await readPublished(head);
-  const packsAreSound = published.hashes.length > 0;
-  if (packsAreSound && head.publishedFrom === editionId(source) && !retireMissing) return undefined;
+  const found = await readHead();
+  const isRepeat = found.publishedFrom === editionId(source) && !retireMissing;
+  if (isRepeat && (await readEdition(found))) return undefined;
 
+  const head = await beginPacking(now);
+  const previous = await readEdition(head);
+  const published = await publishedRecords(previous);
   const incoming = unpackCatalogue(readerOf(source.files));
   const edited = await queryRecords((all) => all.where('source', 'array-contains-any', EDITORS));
   const { catalogue, retired, spared } = reconcile(
-    { incoming, edited, published: published.records },
+    { incoming, edited, published },
     { packedAt: head.clock, retireMissing },
   );
-  const edition = isDeepStrictEqual(catalogue, incoming) ? source : buildEdition(catalogue);
+  const edition = countRecords(changesFrom(incoming, catalogue)) ? buildEdition(catalogue) : source;
 
-  const { hashes, uploaded } = await uploadEdition(edition, published.hashes, now);
+  const packs = await uploadEdition(edition, previous, now);
   await headRef.update({
     format: PACK_FORMAT,
     edition: editionId(edition),
     packedAt: head.clock,
     publishedFrom: null,
   });
-  await deletePacksExcept([...hashes, ...published.hashes], now);
+  await deletePacksExcept([edition, previous], now);
   report(`Phones can now read the catalogue's ${countRecords(catalogue)} records.`);
 
-  const result = {
-    packs: uploaded,
-    documents: 0,
-    editsKept: countRecords(edited),
-    retired,
-    spared,
-  };
+  const result = { packs, documents: 0, editsKept: countRecords(edited), retired, spared };
   if (packsOnly) return result;
-  const documents = await writeDocuments(catalogue, report);
+  // Only after a publish that ran to its end are the documents known to match the packs.
+  const unsure = head.publishedFrom ? changesFrom(published, catalogue) : catalogue;
+  const documents = await writeDocuments(unsure, report);
   await headRef.update({ publishedFrom: editionId(source) });
   return { ...result, documents };
 }

@@ -22,6 +22,13 @@ interface Catalogues {
   edited: Catalogue;
 }
 
+/** The records of `after` that `before` lacks or holds otherwise. */
+export const changesFrom = (before: Catalogue, after: Catalogue) =>
+  catalogueFrom((type) => {
+    const old = byId(recordsOf(before, type));
+    return recordsOf(after, type).filter((record) => !isDeepStrictEqual(old.get(record.id), record));
+  });
+
 /** The producers and regions that live edited records lead to, and those records themselves. */
 function neededBy(edited: Catalogue, everything: Catalogue) {
   const known = perType((type) => byId(recordsOf(everything, type)));

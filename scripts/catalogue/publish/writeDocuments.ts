@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { FieldPath, FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import { FieldPath, FieldValue, GrpcStatus, type CollectionReference } from 'firebase-admin/firestore';
 import { isEdited } from '../../../domain/catalogue/editors';
 import { collectionOf, RECORD_TYPES, type RecordType } from '../../../domain/catalogue/kinds';
 import { byId, recordsOf, type AnyRecord } from '../../../domain/catalogue/packs/catalogues';
@@ -8,6 +8,7 @@ import { inParallel } from '../../../domain/inParallel';
 import { db } from '../../../functions/src/shared/firebase';
 
 const RECORDS_PER_READ = 10_000;
+const MOST_READ_BY_ID = 2000;
 const WRITES_PER_BATCH = 500;
 const BATCHES_AT_ONCE = 2;
 const MAX_ATTEMPTS = 5;
@@ -18,6 +19,16 @@ const slices = <Item>(items: Item[], size: number) =>
     items.slice(at * size, (at + 1) * size),
   );
 
+/** A range is quicker, but also reads whatever lies between the records. */
+async function readStored(collection: CollectionReference, records: AnyRecord[]) {
+  if (records.length <= MOST_READ_BY_ID) {
+    const snapshots = await db.getAll(...records.map(({ id }) => collection.doc(id)));
+    return snapshots.filter(({ exists }) => exists);
+  }
+  const inIdOrder = collection.orderBy(FieldPath.documentId());
+  return (await inIdOrder.startAt(records[0]!.id).endAt(records.at(-1)!.id).get()).docs;
+}
+
 /** Each write holds only if its document is still as it was read, so no edit is overwritten. */
 async function writeRange(
   type: RecordType,
@@ -25,11 +36,7 @@ async function writeRange(
   onWritten: (count: number) => void,
 ) {
   const collection = db.collection(collectionOf(type));
-  const range = collection
-    .orderBy(FieldPath.documentId())
-    .startAt(records[0]!.id)
-    .endAt(records.at(-1)!.id);
-  const stored = byId((await range.get()).docs);
+  const stored = byId(await readStored(collection, records));
   const changed = records.filter((record) => {
     const old = stored.get(record.id)?.data() as AnyRecord | undefined;
     return !old || !(isEdited(old) || isDeepStrictEqual(old, record));
@@ -40,7 +47,7 @@ async function writeRange(
     for (const record of slice) {
       const old = stored.get(record.id);
       if (old) {
-        const cleared = Object.keys(old.data()).map((field) => [field, FieldValue.delete()]);
+        const cleared = Object.keys(old.data()!).map((field) => [field, FieldValue.delete()]);
         batch.update(
           old.ref,
           { ...Object.fromEntries(cleared), ...record },
