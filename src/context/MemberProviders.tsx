@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import type { Member } from '../storage/account';
 import { AccountContext } from './AccountContext';
+import { CatalogueProvider } from './CatalogueContext';
 import { SettingsProvider } from './SettingsContext';
 
 /** Keyed by the uid, so nothing of one account is left in memory for the next. */
 export function MemberProviders({ member, children }: { member: Member; children: ReactNode }) {
   return (
     <AccountContext key={member.uid} value={member}>
-      <SettingsProvider>{children}</SettingsProvider>
+      <SettingsProvider>
+        <CatalogueProvider>{children}</CatalogueProvider>
+      </SettingsProvider>
     </AccountContext>
   );
 }

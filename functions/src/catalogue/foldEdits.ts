@@ -4,7 +4,13 @@ import { PACK_FORMAT } from '../../../domain/catalogue/packs/manifest';
 import { db } from '../shared/firebase';
 import { buildEdition, editionId } from './edition';
 import { beginPacking, headRef, readHead } from './head';
-import { deletePacksExcept, publishedRecords, queryRecords, readEdition, uploadEdition } from './publishedPacks';
+import {
+  deletePacksExcept,
+  publishedRecords,
+  queryRecords,
+  readEdition,
+  uploadEdition,
+} from './publishedPacks';
 
 /** New packs cost every phone megabytes, while an edit costs it one read. */
 export const EDITS_WORTH_FOLDING = 500;

@@ -26,7 +26,9 @@ interface Catalogues {
 export const changesFrom = (before: Catalogue, after: Catalogue) =>
   catalogueFrom((type) => {
     const old = byId(recordsOf(before, type));
-    return recordsOf(after, type).filter((record) => !isDeepStrictEqual(old.get(record.id), record));
+    return recordsOf(after, type).filter(
+      (record) => !isDeepStrictEqual(old.get(record.id), record),
+    );
   });
 
 /** The producers and regions that live edited records lead to, and those records themselves. */

@@ -1,5 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import { FieldPath, FieldValue, GrpcStatus, type CollectionReference } from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  FieldValue,
+  GrpcStatus,
+  type CollectionReference,
+} from 'firebase-admin/firestore';
 import { isEdited } from '../../../domain/catalogue/editors';
 import { collectionOf, RECORD_TYPES, type RecordType } from '../../../domain/catalogue/kinds';
 import { byId, recordsOf, type AnyRecord } from '../../../domain/catalogue/packs/catalogues';

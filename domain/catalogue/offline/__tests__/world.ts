@@ -28,7 +28,12 @@ export function createWorld() {
       packs.set(editionId(edition), JSON.stringify(edition.manifest));
       edition.manifest.packs.forEach(({ name, hash }) => packs.set(hash, edition.files[name]!));
       const times = { packedAt: ++world.time, clock: world.time };
-      world.head = { format: PACK_FORMAT, edition: editionId(edition), publishedFrom: null, ...times };
+      world.head = {
+        format: PACK_FORMAT,
+        edition: editionId(edition),
+        publishedFrom: null,
+        ...times,
+      };
       return edition.manifest.packs;
     },
 
@@ -36,7 +41,8 @@ export function createWorld() {
       records = layOver(records, { ...emptyCatalogue(), ...lists });
     },
 
-    mend: () => Object.assign(world, { readsLeft: Infinity, writesLeft: Infinity, corrupts: false }),
+    mend: () =>
+      Object.assign(world, { readsLeft: Infinity, writesLeft: Infinity, corrupts: false }),
 
     /** The app, started afresh on what the phone has stored. */
     async startApp() {

@@ -40,7 +40,11 @@ function records(required: object, optional: object) {
 
 const catalogues = fc.record({
   producers: records(
-    { kind: fc.constantFrom(...PRODUCER_KINDS), categories: fc.uniqueArray(category), regionId: id },
+    {
+      kind: fc.constantFrom(...PRODUCER_KINDS),
+      categories: fc.uniqueArray(category),
+      regionId: id,
+    },
     { town: label, description: awkward },
   ),
   drinks: records(
@@ -48,7 +52,13 @@ const catalogues = fc.record({
     { style: label, abv: fc.nat(96) },
   ),
   venues: records(
-    { producerId: id, regionId: id, lat: fc.nat(90), lng: fc.nat(180), timeZone: fc.constant('UTC') },
+    {
+      producerId: id,
+      regionId: id,
+      lat: fc.nat(90),
+      lng: fc.nat(180),
+      timeZone: fc.constant('UTC'),
+    },
     { town: label, address: awkward },
   ),
   regions: records({ level: fc.constant('area') }, { parentId: id, category }),
@@ -96,7 +106,9 @@ test('the order in which records arrive makes no difference to the packs', () =>
 
 test('two records with one id are refused', () => {
   const producers = [aProducer('adler'), aProducer('adler')];
-  expect(() => buildPacks(sampleCatalogue({ producers }))).toThrow('Two producers have the id adler');
+  expect(() => buildPacks(sampleCatalogue({ producers }))).toThrow(
+    'Two producers have the id adler',
+  );
 });
 
 test('a large table is split into ASCII JSON packs within the limit', () => {

@@ -127,7 +127,9 @@ test('a build that lacks much of the catalogue retires nothing unless asked', as
   const drinks = Array.from({ length: 101 }, (_, at) => aDrink(`cask-${at}`, 'adler'));
   await publish({ drinks }, { packsOnly: true });
   expect(await publish({}, { packsOnly: true })).toMatchObject({ retired: 0, spared: 101 });
-  expect(await publish({}, { packsOnly: true, retireMissing: true })).toMatchObject({ retired: 101 });
+  expect(await publish({}, { packsOnly: true, retireMissing: true })).toMatchObject({
+    retired: 101,
+  });
 });
 
 test('a refresh after one edit costs at most 10 reads and 50 kB', async () => {
@@ -139,7 +141,9 @@ test('a refresh after one edit costs at most 10 reads and 50 kB', async () => {
     jest.spyOn(phone.server, name),
   );
   await phone.refresh();
-  const answers = await Promise.all(spies.flatMap(({ mock }) => mock.results.map(({ value }) => value)));
+  const answers = await Promise.all(
+    spies.flatMap(({ mock }) => mock.results.map(({ value }) => value)),
+  );
 
   expect(phone.getState().tables!.summary('producer', 'adler')!.name).toBe('Adlerhof');
   // An empty query is billed as one read, and each request's rule looks the account up.
@@ -150,9 +154,9 @@ test('a refresh after one edit costs at most 10 reads and 50 kB', async () => {
 
 test('a record that breaks the schema is refused, and nothing is written', async () => {
   const record = aProducer('adler', { website: 'ftp://example.com' });
-  await expect(edit('producer', rename('berg', 'Berghof'), { type: 'producer', record })).rejects.toThrow(
-    'common.errors.badInput',
-  );
+  await expect(
+    edit('producer', rename('berg', 'Berghof'), { type: 'producer', record }),
+  ).rejects.toThrow('common.errors.badInput');
   expect(await readRecord('producer', 'berg')).toBeUndefined();
 });
 
@@ -166,7 +170,9 @@ test('the fold waits for enough edits, then packs them and clears old packs away
   expect((await readHead()).edition).toBe(edition);
 
   const phone = await newPhone();
-  const more = Array.from({ length: EDITS_WORTH_FOLDING - 1 }, (_, at) => rename(`p${at}`, `P ${at}`));
+  const more = Array.from({ length: EDITS_WORTH_FOLDING - 1 }, (_, at) =>
+    rename(`p${at}`, `P ${at}`),
+  );
   await edit('moderator', ...more);
   await foldEdits(Date.now() + 2 * DAY);
   await edit('producer', rename('berg', 'Berghof'));
