@@ -1,0 +1,47 @@
+import { join } from 'node:path';
+import { joinParts } from '../clean/text';
+import { mapDefined } from '../collections';
+import { readTable } from '../files';
+import type { Importer } from '../rows';
+import { readPoint } from './coordinates';
+import { kindByName } from './kindByName';
+import { faultInName } from './mappedName';
+
+export const importOsmBreweriesCanada: Importer = (folder, report) => {
+  const table = readTable(
+    join(folder, 'breweries.tsv'),
+    [
+      'id',
+      'name',
+      'address_1',
+      'city',
+      'state',
+      'postal_code',
+      'country',
+      'latitude',
+      'longitude',
+      'phone',
+      'website_url',
+    ],
+    { delimiter: '\t', relax_quotes: true },
+  );
+  return {
+    producers: mapDefined(table, (row) => {
+      const origin = { source: 'osm-breweries-canada', ref: row.id, name: row.name } as const;
+      const fault = row.id.startsWith('osm:') ? faultInName(row.name) : 'not from OpenStreetMap';
+      if (fault) return report.leftOut(origin, fault);
+      return {
+        ...origin,
+        key: row.id.replace(/:(?=\d)/, '/'),
+        kind: kindByName(row.name, 'brewery'),
+        country: row.country,
+        state: row.state,
+        town: row.city,
+        address: row.address_1 && joinParts([row.address_1, row.city, row.state, row.postal_code]),
+        position: readPoint(row.latitude, row.longitude),
+        phone: row.phone,
+        website: row.website_url,
+      };
+    }),
+  };
+};

@@ -1,0 +1,37 @@
+import { matchKey } from '../clean/text';
+import { findTown } from '../places/gazetteer';
+import { stateCodeOf } from '../places/states';
+import type { Importer } from '../rows';
+import { readStarter } from '../starter/readStarter';
+
+const source = 'starter';
+const regionKey = (key: string) => `starter:${key}`;
+const townCentre = (country: string, town: string, state?: string) =>
+  findTown(country, town, stateCodeOf(country, state));
+
+export const importStarter: Importer = (folder) => {
+  const { regions, producers } = readStarter(folder);
+  return {
+    regions: regions.map(({ key, parent, centre, state, ...region }) => ({
+      ...region,
+      source,
+      ref: key,
+      key: regionKey(key),
+      parents: parent ? [regionKey(parent)] : [],
+      // Otherwise it is only the state of the centre, and the region may reach into others.
+      state: region.wholeState ? state : undefined,
+      centre: townCentre(region.country, centre, state),
+    })),
+    producers: producers.map(({ unlocated, near, region, drinks, ...producer }) => ({
+      ...producer,
+      source,
+      ref: producer.country,
+      key: `starter:${producer.country}:${producer.state}:${matchKey(producer.name)}`,
+      region: region && regionKey(region),
+      position: near ? townCentre(producer.country, near, producer.state) : undefined,
+      approximate: true,
+      noVenue: unlocated && !near,
+      drinks: drinks.map((drink) => ({ ...drink, source, ref: producer.name })),
+    })),
+  };
+};

@@ -1,0 +1,95 @@
+import type { ProducerKind } from '../../../domain/catalogue/kinds';
+import { siteName } from '../clean/contact';
+import { unique } from '../collections';
+import { townKey } from '../places/gazetteer';
+import { kmBetween } from '../places/positionIndex';
+import type { PlacedRow } from '../rows';
+import { partsOf, type NameParts } from './names';
+
+export const SAME_DOOR_KM = 0.15;
+export const SAME_PREMISES_KM = 0.5;
+const NEIGHBOURING_KM = 5;
+export const SAME_TOWN_KM = 30;
+const SAME_REGION_KM = 150;
+
+/** A row with what it is compared by. */
+export interface Candidate extends NameParts {
+  row: PlacedRow;
+  /** The cores of its name and aliases. */
+  cores: string[];
+  site?: string;
+}
+
+export const toCandidate = (row: PlacedRow): Candidate => ({
+  ...partsOf(row.name),
+  row,
+  cores: unique([row.name, ...row.aliases].map((name) => partsOf(name).core)),
+  site: siteName(row.website),
+});
+
+export const kmApart = (a: PlacedRow, b: PlacedRow): number =>
+  a.position && b.position ? kmBetween(a.position, b.position) : Infinity;
+
+export const inSameTown = (a: PlacedRow, b: PlacedRow): boolean =>
+  !!a.town && !!b.town && townKey(a.town) === townKey(b.town);
+
+/** Both are known, and they are not the same. */
+export const differ = <T>(a: T | undefined, b: T | undefined): boolean => !!a && !!b && a !== b;
+
+/** Sources file these under whichever trade they list. */
+const OFTEN_MISFILED: ProducerKind[] = ['cidery', 'meadery', 'sake_brewery', 'other'];
+
+const sameTrade = ({ row: a }: Candidate, { row: b }: Candidate) =>
+  a.kind === b.kind ||
+  (a.source !== b.source && OFTEN_MISFILED.includes(a.kind) !== OFTEN_MISFILED.includes(b.kind));
+
+/** For two rows of one name that both have a position. */
+export function areNeighbouringNamesakesOne(a: Candidate, b: Candidate): boolean {
+  const km = kmApart(a.row, b.row);
+  const exact = !a.row.approximate && !b.row.approximate;
+  if (exact && km <= SAME_DOOR_KM) return true;
+  if (km > SAME_TOWN_KM || !sameTrade(a, b) || differ(a.title, b.title)) return false;
+
+  const otherSite = differ(a.site, b.site);
+  if (a.row.source === b.row.source) {
+    const together =
+      (exact && km <= SAME_PREMISES_KM) || (inSameTown(a.row, b.row) && a.full === b.full);
+    return together && !otherSite;
+  }
+  if (km <= NEIGHBOURING_KM || inSameTown(a.row, b.row)) return true;
+  // The starter names the nearest well-known town, which may be some way off.
+  return (a.row.source === 'starter' || b.row.source === 'starter') && !otherSite;
+}
+
+/** For rows at one door: "Loosen" and "Weingut Dr. Loosen". */
+export function isShortFormOf(a: Candidate, b: Candidate): boolean {
+  if (!sameTrade(a, b) || a.words.length === 0) return false;
+  // In one village street, Weingut Schmitt and Weingut Karl Schmitt are often two families.
+  if (a.row.source === b.row.source && (!a.site || a.site !== b.site)) return false;
+  return a.words.every((word) => b.words.includes(word));
+}
+
+/** For a row with no position: nothing known of it speaks against its being `other`. */
+export function couldBe(vague: Candidate, other: Candidate): boolean {
+  const [a, b] = [vague.row, other.row];
+  if (!sameTrade(vague, other) || differ(vague.title, other.title)) return false;
+  if (differ(a.stateCode, b.stateCode)) return false;
+  if (inSameTown(a, b)) return true;
+  if (a.source === b.source) {
+    return !a.town && !b.town && !!a.stateCode && a.home === b.home && vague.full === other.full;
+  }
+  if (differ(vague.site, other.site) && vague.full !== other.full) return false;
+  if (a.town && b.town && vague.full !== other.full) return false;
+  const around = a.home.level === 'area' ? a.home.centre : undefined;
+  return !around || !b.position || kmBetween(around, b.position) <= SAME_REGION_KM;
+}
+
+/** Rows that share one of these are one producer, however far apart they are. */
+export function proofsOf({ row, site, cores, words }: Candidate): string[] {
+  if (!site) return [row.key];
+  // A word of the name that is also in its web address is the brand. A town's name is not.
+  const brands = words.filter(
+    (word) => word.length >= 4 && site.includes(word) && !townKey(row.town ?? '').includes(word),
+  );
+  return [row.key, ...[...cores, ...brands].map((name) => `${row.country} ${site} ${name}`)];
+}
