@@ -128,7 +128,7 @@ service cloud.firestore {
       }
 
       match /{serverWritten}/{id} {
-        allow read: if serverWritten in ['grids', 'attempts', 'reviewItems', 'friendList', 'blocks', 'inbox', 'producerSeats']
+        allow read: if serverWritten in ['grids', 'attempts', 'reviewItems', 'learning', 'friendList', 'blocks', 'inbox', 'producerSeats']
           && isOwner(uid);
       }
     }
@@ -149,6 +149,49 @@ service cloud.firestore {
 
     match /{shared}/{id} {
       allow read: if shared in ['friendships', 'groups', 'flights', 'rooms', 'challenges'] && isMember();
+    }
+
+    match /rooms/{roomId} {
+      function room() {
+        return get(/databases/$(database)/documents/rooms/$(roomId)).data;
+      }
+
+      function isPlayer() {
+        return hasAccount() && request.auth.uid in room().memberIds;
+      }
+
+      // Fails where the host has not asked that question yet.
+      function roundAt(index) {
+        return get(/databases/$(database)/documents/rooms/$(roomId)/rounds/$(string(index))).data;
+      }
+
+      match /rounds/{index} {
+        allow get: if isPlayer();
+      }
+
+      match /answers/{answerId} {
+        function isAnswer(data) {
+          return hasExactly(['version', 'authorId', 'index', 'chosen', 'at'])
+            && data.version == 1
+            && data.authorId == request.auth.uid
+            && data.index is int
+            && answerId == string(data.index) + '_' + request.auth.uid
+            && data.at == request.time
+            && data.chosen is int
+            && data.chosen >= 0
+            && data.chosen < roundAt(data.index).question.wording.en.options.size();
+        }
+
+        // The extra second lets an answer given at the last moment arrive.
+        function isOpen(index) {
+          return room().state == 'live'
+            && room().currentIndex == index
+            && request.time.toMillis() < roundAt(index).closesAt + 1000;
+        }
+
+        allow get: if hasAccount() && answerId == answerId.split('_')[0] + '_' + request.auth.uid;
+        allow create: if isPlayer() && isAnswer(request.resource.data) && isOpen(request.resource.data.index);
+      }
     }
 
     match /{published}/{id} {

@@ -1,3 +1,4 @@
+import { publishQuestionFiles } from '../learn/publish';
 import { runProgram } from './programs';
 
 const catalogue = (...args: string[]) => runProgram('tsx', ['scripts/catalogue/cli.ts', ...args]);
@@ -7,5 +8,5 @@ export const buildCatalogue = (folder: string, inputs: string[]) =>
 
 /** Fills the emulators that the environment points at. Repeating it changes nothing. */
 export async function seedContent(catalogueFolder: string): Promise<void> {
-  await catalogue('publish', '--from', catalogueFolder);
+  await Promise.all([catalogue('publish', '--from', catalogueFolder), publishQuestionFiles()]);
 }

@@ -1,0 +1,83 @@
+import { FieldPath, type Query } from 'firebase-admin/firestore';
+import { masteryOf } from '../../../domain/learn/mastery';
+import { deleteMatches } from '../shared/deleteMatches';
+import { db } from '../shared/firebase';
+import { removeChallenger } from './challenges';
+import { readHistory } from './learner';
+import { attemptsOf, challengesOf, reviewItemsOf, roomsOf } from './refs';
+import { removePlayer } from './rooms/membership';
+
+interface GameKind {
+  playedBy(uid: string): Query;
+  namePath(uid: string): FieldPath;
+  remove(id: string, uid: string, now: number): Promise<void>;
+}
+
+const GAMES: GameKind[] = [
+  {
+    playedBy: roomsOf,
+    namePath: (uid) => new FieldPath('players', uid, 'name'),
+    remove: removePlayer,
+  },
+  {
+    playedBy: challengesOf,
+    namePath: (uid) => new FieldPath('names', uid),
+    remove: removeChallenger,
+  },
+];
+
+/** Every room and Challenge that someone is in. */
+async function* gamesOf(uid: string) {
+  for (const kind of GAMES)
+    for (const game of (await kind.playedBy(uid).get()).docs) yield { kind, game };
+}
+
+export async function erasePlayer(uid: string, now: number): Promise<void> {
+  for await (const { kind, game } of gamesOf(uid)) await kind.remove(game.id, uid, now);
+  await deleteMatches(db.collectionGroup('answers').where('authorId', '==', uid));
+}
+
+/** Whichever of the two is the guest leaves the other's rooms and Challenges. */
+export async function separatePlayers(one: string, other: string, now: number): Promise<void> {
+  for await (const { kind, game } of gamesOf(one)) {
+    const { hostId, memberIds } = game.data();
+    if (hostId === other) await kind.remove(game.id, one, now);
+    else if (hostId === one && memberIds.includes(other)) await kind.remove(game.id, other, now);
+  }
+}
+
+export async function renamePlayer(uid: string, name: string): Promise<void> {
+  for await (const { kind, game } of gamesOf(uid)) {
+    const path = kind.namePath(uid);
+    await db.runTransaction(async (transaction) => {
+      if ((await transaction.get(game.ref)).get(path) !== undefined)
+        transaction.update(game.ref, path, name);
+    });
+  }
+}
+
+const readAll = async <Data>(query: Query<Data>) =>
+  (await query.get()).docs.map((snapshot) => ({ id: snapshot.id, ...snapshot.data() }));
+
+/** A Challenge is given without its other players, whose names and scores are theirs. */
+export async function exportLearning(uid: string) {
+  const [attempts, reviewItems, history, challenges] = await Promise.all([
+    readAll(attemptsOf(uid)),
+    readAll(reviewItemsOf(uid)),
+    readHistory(uid),
+    readAll(challengesOf(uid)),
+  ]);
+  return {
+    attempts,
+    reviewItems,
+    mastery: masteryOf(history),
+    challenges: challenges.map(({ id, quizId, hostId, state, createdAt, deadline }) => ({
+      id,
+      quizId,
+      hosted: hostId === uid,
+      state,
+      createdAt,
+      deadline,
+    })),
+  };
+}
