@@ -26,7 +26,8 @@ export const DEFAULT_SETTINGS: Settings = {
   iconVariant: 'classic',
 };
 
-export type AiToggle = 'aiVoiceOn' | 'aiFeedbackOn';
+export const AI_TOGGLES = ['aiVoiceOn', 'aiFeedbackOn'] as const;
+export type AiToggle = (typeof AI_TOGGLES)[number];
 
 export const isAiOn = (toggle: AiToggle, account: Account, settings: Settings) =>
   account.aiConsentAt !== null && settings[toggle];

@@ -87,8 +87,11 @@ export async function startEmulators(offset: number, dataFolder?: string): Promi
     '--config',
     config,
   ];
-  if (dataFolder) args.push('--export-on-exit', dataFolder);
-  if (dataFolder && existsSync(dataFolder)) args.push('--import', dataFolder);
+  if (dataFolder) {
+    mkdirSync(path.dirname(dataFolder), { recursive: true });
+    args.push('--export-on-exit', dataFolder);
+    if (existsSync(dataFolder)) args.push('--import', dataFolder);
+  }
 
   const scratch = mkdtempSync(path.join(tmpdir(), 'wbg-'));
   const installed = findOnPath('firebase');

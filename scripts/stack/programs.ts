@@ -41,7 +41,9 @@ export async function runProgram(
   env: Record<string, string> = {},
 ): Promise<void> {
   const child = spawn(command, args, { stdio: 'inherit', env: { ...process.env, ...env } });
-  const [status] = await once(child, 'exit');
+  const endWithUs = () => child.kill();
+  process.on('exit', endWithUs);
+  const [status] = await once(child, 'exit').finally(() => process.off('exit', endWithUs));
   if (status !== 0) throw new Error(`${[command, ...args].join(' ')} failed.`);
 }
 
