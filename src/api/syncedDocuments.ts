@@ -15,21 +15,13 @@ import {
   type CollectionReference,
 } from 'firebase/firestore';
 import type { z } from 'zod';
-import { Refusal } from '../../domain/calls/refusal';
 import { fromDocument, toDocument } from '../../domain/tasting/sync/documents';
 import type { Cursor, Version } from '../../domain/tasting/sync/types';
 import { SECOND } from '../../domain/time';
+import { answeredWithin } from './answeredWithin';
 
 const PAGE = 500;
 const WRITE_WAIT = 15 * SECOND;
-
-/** With no connection a Firestore write neither resolves nor rejects. */
-function confirmed(write: Promise<void>) {
-  return new Promise<void>((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Refusal('common.errors.offline')), WRITE_WAIT);
-    write.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
 
 /** The server's side of the outbox. Reads never use the cache, which answers offline with no rows. */
 export function syncedDocuments<Body extends object>(
@@ -40,7 +32,10 @@ export function syncedDocuments<Body extends object>(
     async push(version: Version<Body>): Promise<Version<Body>[]> {
       const ref = doc(collection, version.id);
       try {
-        await confirmed(setDoc(ref, { ...toDocument(version), syncedAt: serverTimestamp() }));
+        await answeredWithin(
+          WRITE_WAIT,
+          setDoc(ref, { ...toDocument(version), syncedAt: serverTimestamp() }),
+        );
         return [version];
       } catch (error) {
         if ((error as FirestoreError).code !== 'permission-denied') throw error;

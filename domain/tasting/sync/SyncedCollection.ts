@@ -15,6 +15,7 @@ export class SyncedCollection<Body> {
   private nextRound?: Promise<boolean>;
   private closed = false;
   private readonly listeners = new Set<() => void>();
+  private readonly editListeners = new Set<() => void>();
   private readonly disk: Disk<Body>;
   private readonly remote: Remote<Body>;
   private readonly phoneNow: () => number;
@@ -33,6 +34,12 @@ export class SyncedCollection<Body> {
     return () => void this.listeners.delete(listener);
   };
 
+  /** Hears only of changes made on this phone. */
+  onEdit(listener: () => void) {
+    this.editListeners.add(listener);
+    return () => void this.editListeners.delete(listener);
+  }
+
   open(): Promise<void> {
     this.closed = false;
     return this.commit(() => []);
@@ -44,14 +51,14 @@ export class SyncedCollection<Body> {
   }
 
   /** Null deletes. Resolves once the change is on disk, whatever the connection. */
-  put(id: string, body: Body | null): Promise<void> {
-    return this.commit((entries) => {
+  async put(id: string, body: Body | null): Promise<void> {
+    await this.commit((entries) => {
       const updatedAt = entries.get(id)?.updatedAt ?? 0;
       const after = Math.max(updatedAt, (this.cursor?.seconds ?? 0) * 1000);
-      return [
-        { id, updatedAt, body, waiting: true, undated: { phoneTime: this.phoneNow(), after } },
-      ];
+      const undated = { phoneTime: this.phoneNow(), after };
+      return [{ id, updatedAt, body, waiting: true, undated }];
     });
+    this.editListeners.forEach((listener) => listener());
   }
 
   /** Sends the outbox, then reads what changed. Resolves to whether the outbox is empty. */

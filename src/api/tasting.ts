@@ -1,0 +1,69 @@
+import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import type { z } from 'zod';
+import { Refusal } from '../../domain/calls/refusal';
+import { FLIGHT_LIMITS, glassOf, type Flight } from '../../domain/tasting/flights';
+import type { Grid } from '../../domain/tasting/grids';
+import { noteSchema, type Note } from '../../domain/tasting/notes';
+import { saveSchema } from '../../domain/tasting/saves';
+import type { Remote } from '../../domain/tasting/sync/types';
+import { call } from './call';
+import { rethrowTranslated } from './errors';
+import { db } from './firebase';
+import { serverTime } from './serverClock';
+import { syncedDocuments } from './syncedDocuments';
+import { watchDocument, watchQuery } from './watch';
+
+export interface WatchedRemote<Body> extends Remote<Body> {
+  watch(onChange: () => void, onDropped: () => void): () => void;
+}
+
+function remoteOf<Body extends object>(
+  uid: string,
+  name: string,
+  schema: z.ZodType<Body>,
+): WatchedRemote<Body> {
+  const { push, pull, watch } = syncedDocuments(collection(db, 'users', uid, name), schema);
+  return {
+    now: serverTime,
+    push: (version) => push(version).catch(rethrowTranslated),
+    pull: (after) => pull(after).catch(rethrowTranslated),
+    watch,
+  };
+}
+
+export const remoteSaves = (uid: string) => remoteOf(uid, 'saves', saveSchema);
+
+/** A refused note waits in the outbox, without holding up the notes behind it. */
+function leaveWaiting(error: unknown): [] {
+  if (error instanceof Refusal && error.reason !== 'common.errors.offline') return [];
+  throw error;
+}
+
+/** A flight's note goes through the server, which also marks it on the mat. */
+export function remoteNotes(uid: string): WatchedRemote<Note> {
+  const personal = remoteOf(uid, 'notes', noteSchema);
+  return {
+    ...personal,
+    push({ id, ...version }) {
+      const glass = glassOf(id);
+      return glass
+        ? call('saveFlightNote', { ...glass, ...version }).catch(leaveWaiting)
+        : personal.push({ id, ...version });
+    },
+  };
+}
+
+export const watchFlight = (flightId: string) =>
+  watchDocument<Flight>(doc(db, 'flights', flightId));
+
+export const watchFlights = (uid: string) =>
+  watchQuery<Flight>(
+    query(
+      collection(db, 'flights'),
+      where('memberIds', 'array-contains', uid),
+      orderBy('createdAt', 'desc'),
+      limit(FLIGHT_LIMITS.listed),
+    ),
+  );
+
+export const watchGrids = (uid: string) => watchQuery<Grid>(collection(db, 'users', uid, 'grids'));

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Poured } from '../../../domain/tasting/notes';
+import { space } from '../../theme';
+import { KindArt } from '../catalogue/KindArt';
+import { Text } from '../common';
+import { LetterDisc } from './LetterDisc';
+
+interface Props {
+  drink: Poured;
+  /** A flight's letter, shown in place of the picture. */
+  letter?: string;
+  trailing?: ReactNode;
+  /** Further lines under the names. */
+  children?: ReactNode;
+}
+
+export function DrinkLine({ drink, letter, trailing, children }: Props) {
+  return (
+    <View style={styles.line}>
+      {letter ? <LetterDisc letter={letter} /> : <KindArt category={drink.category} size={56} />}
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={3}>
+          {drink.drinkName}
+        </Text>
+        {drink.producerName ? (
+          <Text variant="secondary" numberOfLines={1}>
+            {drink.producerName}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, gap: 2 },
+});

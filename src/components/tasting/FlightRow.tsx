@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { isHidden, type Flight } from '../../../domain/tasting/flights';
+import { useFormat } from '../../hooks/common/useFormat';
+import { ListRow } from '../common';
+
+export function FlightRow({ flight, onPress }: { flight: Flight; onPress: () => void }) {
+  const { t } = useTranslation();
+  const date = useFormat().date(flight.createdAt);
+  return (
+    <ListRow
+      icon={isHidden(flight) ? 'eye-off-outline' : 'wine-outline'}
+      title={flight.name}
+      subtitle={`${date} · ${t('tasting.flight.drinks', { count: flight.slots.length })}`}
+      value={t(`tasting.flight.${flight.state}`)}
+      onPress={onPress}
+    />
+  );
+}

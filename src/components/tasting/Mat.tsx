@@ -1,0 +1,123 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  flightNoteId,
+  slotResults,
+  type Flight,
+  type SlotResult,
+} from '../../../domain/tasting/flights';
+import type { Note } from '../../../domain/tasting/notes';
+import type { Entries } from '../../../domain/tasting/sync/SyncedCollection';
+import type { Entry } from '../../../domain/tasting/sync/types';
+import { colors, radius, space } from '../../theme';
+import { Avatar, Text, Touchable } from '../common';
+import { LetterDisc } from './LetterDisc';
+import { StatusLine, WAITING_LOOK } from './StatusLine';
+
+const FACES_SHOWN = 4;
+
+interface Props {
+  flight: Flight;
+  myNotes: Entries<Note> | undefined;
+  onOpen: (noteId: string) => void;
+}
+
+export function Mat({ flight, myNotes, onOpen }: Props) {
+  return (
+    <View style={styles.mat}>
+      {slotResults(flight).map((slot) => {
+        const noteId = flightNoteId(flight.id, slot.label);
+        return (
+          <Glass
+            key={slot.label}
+            slot={slot}
+            tasters={flight.memberIds.length}
+            mine={myNotes?.get(noteId)}
+            onPress={() => onOpen(noteId)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+interface GlassProps {
+  slot: SlotResult;
+  tasters: number;
+  mine?: Entry<Note>;
+  onPress: () => void;
+}
+
+function Glass({ slot: { label, drink, writers }, tasters, mine, onPress }: GlassProps) {
+  const { t } = useTranslation();
+  const glass = t('tasting.flight.glass', { letter: label });
+  const written = t('tasting.flight.written', { done: writers.length, total: tasters });
+  const status = !mine?.body
+    ? ({ icon: 'create-outline', color: 'accent', text: t('tasting.note.write') } as const)
+    : mine.waiting
+      ? { ...WAITING_LOOK, text: t('tasting.note.waiting') }
+      : ({
+          icon: 'checkmark-circle',
+          color: 'success',
+          text: t('tasting.flight.noteDone'),
+        } as const);
+  const names = writers.map(({ name }) => name);
+  return (
+    <Touchable
+      label={[glass, drink?.drinkName, written, ...names, status.text].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.glass}
+    >
+      <LetterDisc letter={label} size={72} />
+      <View style={styles.names}>
+        <Text variant="strong" centered numberOfLines={3}>
+          {drink?.drinkName ?? glass}
+        </Text>
+        {drink?.producerName ? (
+          <Text variant="secondary" centered numberOfLines={2}>
+            {drink.producerName}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.writers}>
+        {writers.slice(0, FACES_SHOWN).map(({ uid, name }) => (
+          <Avatar key={uid} name={name} size={FACE} />
+        ))}
+        <Text variant="caption" centered>
+          {written}
+        </Text>
+      </View>
+      <StatusLine {...status} />
+    </Touchable>
+  );
+}
+
+const FACE = 22;
+
+const styles = StyleSheet.create({
+  mat: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: space.md,
+  },
+  glass: {
+    width: '48.3%',
+    alignItems: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.lg,
+    gap: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  names: { flexGrow: 1, alignSelf: 'stretch' },
+  writers: {
+    minHeight: FACE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import type { RecordType } from '../../../domain/catalogue/kinds';
+import { SAVE_KINDS_OF, type SaveKind } from '../../../domain/tasting/saves';
+import { useAction } from '../../hooks/common/useAction';
+import { useSaves } from '../../hooks/tasting/useSaves';
+import { Chip, ChipRow } from '../common';
+
+export const SAVE_ICONS = { liked: 'heart', tasted: 'wine', visited: 'flag' } as const;
+
+interface Props {
+  type: RecordType;
+  id: string;
+}
+
+export function SaveButtons(record: Props) {
+  return (
+    <ChipRow>
+      {SAVE_KINDS_OF[record.type].map((kind) => (
+        <SaveButton key={kind} kind={kind} {...record} />
+      ))}
+    </ChipRow>
+  );
+}
+
+function SaveButton({ type, id, kind }: Props & { kind: SaveKind }) {
+  const { t } = useTranslation();
+  const { has, toggle } = useSaves();
+  const change = useAction(() => toggle(type, id, kind));
+  const selected = has(type, id, kind);
+  return (
+    <Chip
+      label={t(kind === 'liked' ? 'common.save' : `tasting.saves.${kind}`)}
+      icon={selected ? SAVE_ICONS[kind] : `${SAVE_ICONS[kind]}-outline`}
+      selected={selected}
+      onPress={change.run}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Suggestion } from '../../../domain/tasting/calls';
+import type { GridField } from '../../../domain/tasting/grids';
+import { useVoiceNote } from '../../hooks/tasting/useVoiceNote';
+import { openAppSettings } from '../../platform/permissions';
+import { space } from '../../theme';
+import { Button, Card, Notice, Section, Text, type ButtonProps } from '../common';
+import { AnswerView, AromaTags } from './AnswerView';
+
+interface Props {
+  fields: GridField[];
+  onKeep: (suggestion: Suggestion) => void;
+}
+
+export function VoiceNote({ fields, onKeep }: Props) {
+  const { t } = useTranslation();
+  const voice = useVoiceNote(fields);
+  const undecided = voice.suggestions.flatMap((suggestion) => {
+    const field = fields.find(({ id }) => id === suggestion.fieldId);
+    return field ? [{ suggestion, name: field.label }] : [];
+  });
+
+  let button: ButtonProps = { icon: 'mic', label: t('tasting.voice.start'), onPress: voice.start };
+  if (voice.listening)
+    button = { icon: 'stop', label: t('tasting.voice.stop'), onPress: voice.stop };
+  else if (voice.transcript && !voice.busy)
+    button = { icon: 'refresh', label: t('common.retry'), onPress: voice.resend };
+
+  return (
+    <>
+      <Button
+        {...button}
+        variant={voice.listening ? 'primary' : 'outline'}
+        busy={voice.busy && !voice.listening}
+      />
+      {(voice.listening || voice.transcript !== '') && (
+        <Card>
+          {voice.aromas.length > 0 && <AromaTags ids={voice.aromas} />}
+          <Text variant="secondary" selectable>
+            {voice.transcript || t('tasting.voice.listening')}
+          </Text>
+        </Card>
+      )}
+      <Notice kind="error" message={voice.error} />
+      <Notice
+        message={voice.problem && t(`tasting.voice.${voice.problem}`)}
+        action={
+          voice.problem === 'denied'
+            ? { label: t('common.openSettings'), onPress: openAppSettings }
+            : undefined
+        }
+      />
+      {undecided.length > 0 && (
+        <Section title={t('tasting.voice.suggestions')}>
+          {undecided.map(({ suggestion, name }, index) => (
+            <Card key={`${suggestion.fieldId} ${index}`}>
+              <AnswerView label={name} answer={suggestion.value} />
+              <View style={styles.buttons}>
+                <Button
+                  compact
+                  variant="neutral"
+                  label={t('tasting.voice.drop')}
+                  spokenLabel={t('tasting.voice.dropOne', { name })}
+                  onPress={() => voice.settle(suggestion)}
+                  style={styles.button}
+                />
+                <Button
+                  compact
+                  label={t('tasting.voice.keep')}
+                  spokenLabel={t('tasting.voice.keepOne', { name })}
+                  onPress={() => {
+                    onKeep(suggestion);
+                    voice.settle(suggestion);
+                  }}
+                  style={styles.button}
+                />
+              </View>
+            </Card>
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: space.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,12 @@
+import { useCallback } from 'react';
+import { call } from '../../api/call';
+import { useAction } from '../common/useAction';
+import { useFetched } from '../common/useFetched';
+
+export function useFlightInvitation(code: string, onJoined: (flightId: string) => void) {
+  const invitation = useFetched(useCallback(() => call('previewFlight', { code }), [code]));
+  const join = useAction(async () => onJoined((await call('joinFlight', { code })).flightId), {
+    inline: true,
+  });
+  return { invitation, join };
+}

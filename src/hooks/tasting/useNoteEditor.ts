@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { noteFormSchema, noteOf, type CheckedForm } from '../../../domain/tasting/noteForm';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useTasting } from '../../context/TastingContext';
+import { haptics } from '../../platform/haptics';
+import { useAction } from '../common/useAction';
+import { useDrafts } from './useDrafts';
+import type { NoteSubject } from './useNoteSubject';
+
+/** The editor's form. Every change goes to a draft, so leaving never has to ask. */
+export function useNoteEditor(subject: NoteSubject) {
+  const { noteId, saved, glass, startedFrom } = subject;
+  const { t } = useTranslation();
+  const { goBack } = useNavigation();
+  const { confirm, toast } = useFeedback();
+  const { notes } = useTasting();
+  const { setDraft } = useDrafts();
+  const [restored, setRestored] = useState(subject.draft !== undefined);
+  const form = useForm({
+    resolver: zodResolver(noteFormSchema),
+    defaultValues: subject.draft ?? subject.untouched,
+  });
+
+  const untouched = JSON.stringify(subject.untouched);
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          const typed = JSON.stringify(values);
+          const draft = typed === untouched ? undefined : { form: JSON.parse(typed), startedFrom };
+          void setDraft(noteId, draft);
+        },
+      }),
+    [noteId, setDraft, startedFrom, subscribe, untouched],
+  );
+
+  const save = useAction(async (checked: CheckedForm) => {
+    // Saving a note that was only looked at must not undo an edit made on another phone.
+    if (!saved || subject.draft)
+      await notes.put(noteId, { ...noteOf(checked, saved?.createdAt ?? Date.now()), ...glass });
+    await setDraft(noteId, undefined);
+    haptics.success();
+    toast(t('tasting.note.saved'));
+    goBack();
+  });
+
+  const remove = useAction(async () => {
+    const title = t('tasting.note.deleteQuestion');
+    if (!(await confirm({ title, confirmLabel: t('common.delete'), danger: true }))) return;
+    await notes.put(noteId, null);
+    await setDraft(noteId, undefined);
+    goBack();
+  });
+
+  async function discardDraft() {
+    const sure = await confirm({
+      title: t('common.discard.title'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.keep'),
+      danger: true,
+    });
+    if (!sure) return;
+    form.reset(subject.untouched);
+    setRestored(false);
+    await setDraft(noteId, undefined);
+  }
+
+  return {
+    form,
+    restored,
+    discardDraft,
+    save: form.handleSubmit((checked) => save.run(checked)),
+    remove: remove.run,
+  };
+}
