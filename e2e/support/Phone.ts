@@ -87,6 +87,28 @@ export class Phone {
     await this.page.context().setOffline(false);
   }
 
+  /** Every key and value in the phone's storage, each with the name of its database. */
+  everythingStored(): Promise<string> {
+    return this.page.evaluate(async () => {
+      const done = <T>(request: IDBRequest<T>) =>
+        new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const found: unknown[] = [{ ...localStorage }];
+      for (const { name = '' } of await indexedDB.databases()) {
+        const database = await done(indexedDB.open(name));
+        for (const table of database.objectStoreNames) {
+          const store = database.transaction(table).objectStore(table);
+          const [keys, values] = await Promise.all([
+            done(store.getAllKeys()),
+            done(store.getAll()),
+          ]);
+          if (keys.length > 0) found.push(name, keys, values);
+        }
+        database.close();
+      }
+      return JSON.stringify(found);
+    });
+  }
+
   /** Marks a screen or state worth looking at. With `SHOTS=DIR`, saves its picture there. */
   async shot(name: string) {
     if (!process.env.SHOTS) return;
