@@ -10,6 +10,7 @@ import {
   type PlacesDirectory,
   type Traits,
 } from './placeFormat';
+import { buildRegionCentres } from './regionCentres';
 
 const VENUES_PER_STRIP = 256;
 /** A character takes at most three bytes. */
@@ -106,5 +107,6 @@ export function buildPlaceIndex(ordered: Catalogue): PackFiles {
   return Object.fromEntries([
     [PLACES_DIRECTORY, JSON.stringify(directory)],
     ...files.map((texts, file) => [placesPackName(file), `[${texts.join()}]`]),
+    ...Object.entries(buildRegionCentres(ordered)),
   ]);
 }

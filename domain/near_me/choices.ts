@@ -4,7 +4,7 @@ import { spanSchema } from './hours';
 
 export const RADII_KM = [5, 25, 50] as const;
 
-export const filtersSchema = z.object({
+const filtersSchema = z.object({
   /** Empty means every category. */
   categories: z.array(z.enum(CATEGORIES)),
   saved: z.boolean(),
@@ -15,7 +15,6 @@ export const filtersSchema = z.object({
 
 /** What Near me remembers between visits. It never holds a position. */
 export const choicesSchema = z.object({
-  version: z.literal(1),
   view: z.enum(['list', 'map']),
   km: z.literal(RADII_KM),
   filters: filtersSchema,
@@ -28,7 +27,7 @@ export type PlannedVisit = Exclude<Filters['open'], string>;
 export type Choices = z.infer<typeof choicesSchema>;
 
 export const NO_FILTERS: Filters = { categories: [], saved: false, notVisited: false, open: 'any' };
-export const FIRST_CHOICES: Choices = { version: 1, view: 'list', km: 25, filters: NO_FILTERS };
+export const FIRST_CHOICES: Choices = { view: 'list', km: 25, filters: NO_FILTERS };
 
 export const isFiltered = ({ categories, saved, notVisited, open }: Filters) =>
   categories.length > 0 || saved || notVisited || open !== 'any';

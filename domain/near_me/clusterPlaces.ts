@@ -1,7 +1,7 @@
 import Supercluster from 'supercluster';
 import { distanceKm, type LatLng } from './geo';
 import type { Place } from './placeStrips';
-import { isInView, WORLD_POINTS, type Viewport } from './viewport';
+import { isInView, MAX_ZOOM, WORLD_POINTS, type Viewport } from './viewport';
 
 export interface Pin extends LatLng {
   /** Differs whenever the pin stands for other places. */
@@ -14,7 +14,6 @@ export interface Pin extends LatLng {
 
 /** Each marker is a native view and a bitmap, and more than this makes a phone's map stutter. */
 export const MAX_PINS = 150;
-export const MAX_ZOOM = 18;
 const CLUSTER_POINTS = 52;
 /** Pins just off the screen are ready when the map is dragged. */
 const OFF_SCREEN = 0.25;

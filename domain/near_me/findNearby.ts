@@ -1,21 +1,19 @@
 import { CATEGORY_OF_KIND } from '../catalogue/kinds';
 import type { CatalogueTables } from '../catalogue/tables';
+import { MINUTE } from '../time';
 import type { Filters } from './choices';
-import type { LatLng } from './geo';
+import { distanceKm, type LatLng } from './geo';
 import { clockOn, zoneClocks, type ZoneClocks } from './localClock';
+import { isMarked, type Marks } from './marks';
 import { openPlaces } from './openPlaces';
 import { CLOSES_SOON_MINUTES, describeStatus, openState } from './openStatus';
-import type { Place, RecordKey, VenuePlace } from './placeStrips';
-
-/** Venues that the user marked, themselves or through their producer. */
-export interface Marks {
-  venue: Set<RecordKey>;
-  producer: Set<RecordKey>;
-}
+import type { Place, VenuePlace } from './placeStrips';
 
 export interface NearbyQuery {
   centre: LatLng;
   km: number;
+  /** Where "nearest" is measured from, when the user searches an area away from themselves. */
+  from?: LatLng;
   filters: Filters;
   now: number;
   saved?: Marks;
@@ -31,8 +29,11 @@ export interface Nearby {
   nearestBeyond?: Place;
 }
 
-const isMarked = (marks: Marks | undefined, place: Place) =>
-  !!marks && (marks.venue.has(place.key) || marks.producer.has(place.producerKey));
+export const nearestFirst = (places: Place[], from: LatLng) =>
+  places
+    .map((place) => ({ place, km: distanceKm(from, place) }))
+    .sort((a, b) => a.km - b.km)
+    .map(({ place }) => place);
 
 function clocksFor(open: Filters['open'], now: number): ZoneClocks {
   if (typeof open === 'string') return zoneClocks(now);
@@ -44,7 +45,7 @@ function clocksFor(open: Filters['open'], now: number): ZoneClocks {
 export function statusReader(now: number, open: Filters['open'] = 'now') {
   const clocks = clocksFor(open, now);
   const soon =
-    typeof open === 'string' ? zoneClocks(now + CLOSES_SOON_MINUTES * 60_000) : undefined;
+    typeof open === 'string' ? zoneClocks(now + CLOSES_SOON_MINUTES * MINUTE) : undefined;
   return ({ hours, timeZone }: Pick<VenuePlace, 'hours' | 'timeZone'>) =>
     describeStatus(hours, clocks(timeZone), soon?.(timeZone));
 }
@@ -64,7 +65,9 @@ export function findNearby(tables: CatalogueTables, query: NearbyQuery): Nearby 
     place.hours ? openState(place.hours, clocks(place.timeZone)) : 'unknown';
 
   const places = openPlaces(tables);
-  const inRange = places.within(query.centre, query.km).filter(isWanted);
+  const { centre, from = centre } = query;
+  const wanted = places.within(centre, query.km).filter(isWanted);
+  const inRange = from === centre ? wanted : nearestFirst(wanted, from);
   const nearby: Nearby = { matches: open === 'any' ? inRange : [], unknown: [] };
   for (const place of open === 'any' ? [] : inRange) {
     const state = stateOf(place);
@@ -75,7 +78,7 @@ export function findNearby(tables: CatalogueTables, query: NearbyQuery): Nearby 
   const nothingSaved = saved && !query.saved?.venue.size && !query.saved?.producer.size;
   if (nearby.matches.length + nearby.unknown.length === 0 && !nothingSaved) {
     nearby.nearestBeyond = places.nearest(
-      query.centre,
+      centre,
       (place) => isWanted(place) && (open === 'any' || stateOf(place) !== 'closed'),
     );
   }

@@ -16,6 +16,10 @@ export const distanceKm = (from: LatLng, to: LatLng) =>
 /** The same meridian, named between -180 and 180. */
 export const wrapLongitude = (lng: number) => lng - 360 * Math.round(lng / 360);
 
+/** The same meridian, named within 180° of another. */
+export const nearestCopy = (lng: number, other: number) =>
+  lng - 360 * Math.round((lng - other) / 360);
+
 /** How far a circle reaches from its centre, in degrees. Around a pole it takes every longitude. */
 export function reachInDegrees(centre: LatLng, km: number): LatLng {
   const lat = km / KM_PER_DEGREE;
@@ -31,5 +35,16 @@ export function unitVector({ lat, lng }: LatLng) {
     x: ring * Math.cos(lng * RADIANS),
     y: ring * Math.sin(lng * RADIANS),
     z: Math.sin(lat * RADIANS),
+  };
+}
+
+/** The middle of some points that lie near each other, on either side of the 180th meridian. */
+export function meanOf(points: LatLng[]): LatLng {
+  const { lng } = points[0]!;
+  const mean = (part: (point: LatLng) => number) =>
+    points.reduce((sum, point) => sum + part(point), 0) / points.length;
+  return {
+    lat: mean((point) => point.lat),
+    lng: wrapLongitude(lng + mean((point) => wrapLongitude(point.lng - lng))),
   };
 }

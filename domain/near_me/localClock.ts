@@ -57,8 +57,18 @@ export const wallMinutes = (day: LocalDay, time: string) =>
 export const clockAtWallMinutes = (minutes: number) =>
   clockOn(Math.floor(minutes / minutesInDay), timeOf(minutes));
 
+function minutesAheadOfUtc(at: number, timeZone: string): number {
+  // Zones at sea are named with the opposite sign, which tzOffset misreads if the phone lacks them.
+  const hoursBehind = /^Etc\/GMT([+-]\d+)$/.exec(timeZone)?.[1];
+  return hoursBehind ? -60 * Number(hoursBehind) : tzOffset(timeZone, new Date(at));
+}
+
+/** The day on the phone's own calendar, in days since 1970. */
+export const dayOnPhone = (at: number) =>
+  Math.floor((at - new Date(at).getTimezoneOffset() * millisecondsInMinute) / millisecondsInDay);
+
 export function clockAt(at: number, timeZone: string): LocalClock | undefined {
-  const offset = tzOffset(timeZone, new Date(at));
+  const offset = minutesAheadOfUtc(at, timeZone);
   if (Number.isFinite(offset)) {
     return clockAtWallMinutes(Math.floor(at / millisecondsInMinute + offset));
   }

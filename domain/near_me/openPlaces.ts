@@ -1,9 +1,9 @@
 import type { CatalogueTables, Summary } from '../catalogue/tables';
-import { FARTHEST_KM, type LatLng } from './geo';
+import type { LatLng } from './geo';
+import { nearestPlace } from './nearestPlace';
 import { keyOf, openStrips, type Place, type Strip, type VenuePlace } from './placeStrips';
 import { placesWithin } from './placesWithin';
 
-const FIRST_RING_KM = 50;
 const opened = new WeakMap<CatalogueTables, Strip[]>();
 
 function stripsOf(tables: CatalogueTables): Strip[] {
@@ -17,14 +17,8 @@ export function openPlaces(tables: CatalogueTables) {
   const strips = stripsOf(tables);
   return {
     within: (centre: LatLng, km: number) => placesWithin(strips, centre, km),
-
-    /** The nearest wanted place at any distance. */
-    nearest(centre: LatLng, wanted: (place: Place) => boolean): Place | undefined {
-      for (let km = FIRST_RING_KM; ; km *= 2) {
-        const place = placesWithin(strips, centre, km).find(wanted);
-        if (place || km >= FARTHEST_KM) return place;
-      }
-    },
+    nearest: (centre: LatLng, wanted: (place: Place) => boolean) =>
+      nearestPlace(strips, centre, wanted),
   };
 }
 

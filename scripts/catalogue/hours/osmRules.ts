@@ -16,6 +16,7 @@ export interface OsmRules {
 
 /** The package reads `PH` only for a country whose holidays it knows. We never ask for them. */
 const ANY_PLACE = { lat: 50, lon: 8, address: { country_code: 'de', state: 'Hessen' } };
+const ALWAYS = '24/7';
 const NEVER = '2999';
 
 const COMMENT = /"[^"]*"/g;
@@ -73,7 +74,7 @@ export function readOsmRules(text: string): OsmRules | undefined {
   const standard = whole.prettifyValue();
   const [repeating, datedClosures] = splitDatedClosures(standard);
   const selectors = repeating.replace(COMMENT, '');
-  if (MOVING.test(selectors)) return undefined;
+  if (MOVING.test(selectors.replaceAll(ALWAYS, ''))) return undefined;
   const yearly = withoutHolidays(repeating);
   return {
     yearly: yearly === standard ? whole : parse(yearly),
