@@ -21,11 +21,19 @@ export interface LinkTarget {
   id: string;
 }
 
+/** A target that can also be reached by typing its code. */
+export interface CodeTarget extends LinkTarget {
+  kind: CodeKind;
+}
+
+export const isSameTarget = (a: LinkTarget, b: LinkTarget) => a.kind === b.kind && a.id === b.id;
+
 export const MAX_MESSAGE_LENGTH = 4000;
 export const documentIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
 
-const APP_ROOT = `${APP_SCHEME}://`;
-const PATH = /^\/?([a-z]+)\/([\w-]+)\/?(?:[?#]\S*)?$/i;
+export const APP_ROOT = `${APP_SCHEME}://`;
+const PATH = /^\/?([a-z]+)\/([\w-]+)[/.,;:!)\]]*(?:[?#&]\S*)?$/i;
+const WEB_SCHEME = /^https?:\/\//i;
 // Ends with the id, so the full stop, bracket or word that follows a link is left out.
 const LINK_IN_MESSAGE = new RegExp(`(?:https?://[\\w.:-]+/|${APP_ROOT})[a-z]+/[\\w-]+`, 'gi');
 
@@ -45,9 +53,9 @@ export const linkFor = ({ kind, id }: LinkTarget, origin: string) => `${origin}/
 /** Opens the app directly, but does nothing on a phone without it. */
 export const appLinkFor = ({ kind, id }: LinkTarget) => `${APP_ROOT}${kind}/${id}`;
 
-/** Reads `/kind/id`, ignoring a last slash and whatever query a messenger has added. */
+/** Reads `/kind/id`, ignoring the slash, punctuation or query that a messenger has added. */
 export function parseLinkPath(path: string): LinkTarget | undefined {
-  const match = path.length <= MAX_MESSAGE_LENGTH ? PATH.exec(path) : null;
+  const match = path.length <= MAX_MESSAGE_LENGTH ? PATH.exec(path.replace(/%20/g, '')) : null;
   const kind = LINK_KINDS.find((known) => known === match?.[1]?.toLowerCase());
   const id = kind && readId(kind, match?.[2] ?? '');
   return kind && id ? { kind, id } : undefined;
@@ -55,8 +63,8 @@ export function parseLinkPath(path: string): LinkTarget | undefined {
 
 /** Reads text that is one of our links and nothing else. Any other host is foreign. */
 export function parseLink(text: string, origin: string): LinkTarget | undefined {
-  const link = text.trim();
-  const root = [APP_ROOT, `${origin.toLowerCase()}/`].find(
+  const link = text.trim().replace(WEB_SCHEME, '');
+  const root = [APP_ROOT, `${origin.toLowerCase().replace(WEB_SCHEME, '')}/`].find(
     (start) => link.slice(0, start.length).toLowerCase() === start,
   );
   return root ? parseLinkPath(link.slice(root.length)) : undefined;
@@ -73,7 +81,9 @@ export function readCodeOrLink(
 ): LinkTarget | undefined {
   const code = readCode(kind, text);
   if (code) return { kind, id: code };
-  const links = text.slice(0, MAX_MESSAGE_LENGTH).normalize('NFKC').match(LINK_IN_MESSAGE) ?? [];
+  const links = text.slice(0, MAX_MESSAGE_LENGTH).normalize('NFKC').match(LINK_IN_MESSAGE) ?? [
+    text,
+  ];
   const targets = links.flatMap((link) => parseLink(link, origin) ?? []);
   return targets.find((target) => target.kind === kind) ?? targets[0];
 }

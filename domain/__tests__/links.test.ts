@@ -28,6 +28,9 @@ describe('parseLink', () => {
   it.each([
     `${origin}/friend/K7M2Q9XD/?fbclid=abc&utm_source=x`,
     `${origin}/friend/k7m2-q9xd#top`,
+    `${origin}/friend/K7M2%20Q9XD).`,
+    `${origin}/friend/K7M2Q9XD&utm_source=x`,
+    'http://links.example.com/friend/K7M2Q9XD',
     'HTTPS://LINKS.EXAMPLE.COM/FRIEND/K7M2Q9XD',
     ' winebeerguide://friend/K7M2Q9XD\n',
   ])('reads %j', (link) => expect(parseLink(link, origin)).toEqual(friend));
@@ -69,6 +72,7 @@ describe('parseLink', () => {
 describe('readCodeOrLink', () => {
   it.each([
     'k7m2 q9xd',
+    'links.example.com/friend/K7M2Q9XD',
     `Add me (${origin}/friend/K7M2Q9XD).`,
     `追加してね${origin}/friend/K7M2Q9XDよろしく`,
     `See https://other.example/friend/AAAAAAAA and ${origin}/drink/ale, then ${origin}/friend/K7M2Q9XD?x=1`,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineCall } from '../calls/defineCall';
 import { codeSchema } from '../codes';
 import { documentIdSchema as id, linkTargetSchema } from '../links';
-import type { Person, Relation } from './friendship';
+import type { Person, Relation, Standing } from './friendship';
 import {
   MAX_GROUP_NAME_LENGTH,
   MAX_GROUPS,
@@ -37,7 +37,7 @@ const placeSchema = z.object({ kind: z.enum(['group', 'flight', 'room']), id });
 export type Place = z.infer<typeof placeSchema>;
 
 export interface CodeOwner extends Person {
-  relation: Relation | 'blocked';
+  relation: Standing;
 }
 
 export const friendsCalls = {
@@ -46,7 +46,7 @@ export const friendsCalls = {
   requestFriend: defineCall<Relation>()({ input: byCode, perHour: 200 }),
   requestPeopleAt: defineCall()({
     input: z.object({ place: placeSchema, only: id.optional() }),
-    perHour: 60,
+    perHour: 120,
   }),
   acceptFriend: defineCall()({ input: aboutPerson, perHour: 600 }),
   dropFriendRequest: defineCall()({ input: aboutPerson, perHour: 600 }),

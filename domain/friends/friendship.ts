@@ -34,6 +34,9 @@ export interface Block {
 
 export type Relation = 'none' | 'sent' | 'received' | 'friends';
 
+/** A relation as its owner sees it. The blocked person sees `none`. */
+export type Standing = Relation | 'blocked';
+
 /** The same from both sides, so two people can never have two friendships. */
 export const friendshipId = (a: string, b: string) => [a, b].sort().join('_');
 

@@ -25,6 +25,10 @@ export interface InboxEntry {
   at: number;
 }
 
+/** What a tap opens. A request or a group invite opens nothing: it is answered. */
+export const linkTargetOf = ({ target }: InboxEntry): LinkTarget | undefined =>
+  target.kind === 'request' || target.kind === 'group' ? undefined : target;
+
 export const targetKeyOf = ({ kind, id }: InboxTarget) => `${kind}_${id}`;
 
 /** Sending the same thing again replaces the item, so a retry never doubles it. */

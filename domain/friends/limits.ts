@@ -8,3 +8,5 @@ export const MAX_TITLE_LENGTH = 200;
 export const MAX_REPORT_LENGTH = 1000;
 /** Older items stay on the server, and move up as newer ones are cleared. */
 export const INBOX_WINDOW = 200;
+/** Links that wait for a sign-up, and codes that wait for a connection. The newest are kept. */
+export const MAX_KEPT = 50;

@@ -7,14 +7,17 @@ const OUT_OF_SIGHT_MS = 3000;
 export function createScanGate() {
   const lastSeen = new Map<string, number>();
 
-  /** The text to act on, if any. While `busy`, a new QR is left for a later frame. */
-  return (texts: readonly string[], now: number, busy: boolean): string | undefined => {
-    for (const [text, at] of lastSeen) {
-      if (now - at > OUT_OF_SIGHT_MS && !busy) lastSeen.delete(text);
-      else if (texts.includes(text)) lastSeen.set(text, now);
-    }
-    const fresh = busy ? undefined : texts.find((text) => !lastSeen.has(text));
-    if (fresh !== undefined) lastSeen.set(fresh, now);
-    return fresh;
+  return {
+    /** The texts in this frame to act on. */
+    pass(texts: readonly string[], now: number): string[] {
+      for (const [text, at] of lastSeen) if (now - at > OUT_OF_SIGHT_MS) lastSeen.delete(text);
+      const fresh = [...new Set(texts)].filter((text) => !lastSeen.has(text));
+      for (const text of texts) lastSeen.set(text, now);
+      return fresh;
+    },
+    /** Time with the camera off does not count as out of sight. */
+    resume(now: number): void {
+      for (const text of lastSeen.keys()) lastSeen.set(text, now);
+    },
   };
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Member } from '../storage/account';
 import { AccountContext } from './AccountContext';
 import { CatalogueProvider } from './CatalogueContext';
+import { FriendsProvider } from './FriendsContext';
 import { SettingsProvider } from './SettingsContext';
 import { TastingProvider } from './TastingContext';
 
@@ -11,7 +12,9 @@ export function MemberProviders({ member, children }: { member: Member; children
     <AccountContext key={member.uid} value={member}>
       <SettingsProvider>
         <CatalogueProvider>
-          <TastingProvider>{children}</TastingProvider>
+          <TastingProvider>
+            <FriendsProvider>{children}</FriendsProvider>
+          </TastingProvider>
         </CatalogueProvider>
       </SettingsProvider>
     </AccountContext>

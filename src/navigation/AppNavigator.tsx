@@ -1,6 +1,7 @@
 import { MemberProviders } from '../context/MemberProviders';
 import { useSession } from '../context/SessionContext';
 import { useLanguage } from '../hooks/account/useLanguage';
+import { useLinkCapture } from '../hooks/friends/useWaitingLinks';
 import { CheckingAccountScreen } from '../screens/account/CheckingAccountScreen';
 import { MemberNavigator } from './MemberNavigator';
 import { OnboardingNavigator } from './OnboardingNavigator';
@@ -8,6 +9,7 @@ import { OnboardingNavigator } from './OnboardingNavigator';
 /** The sign-in state selects the routes. */
 export function AppNavigator() {
   const session = useSession();
+  useLinkCapture();
   if (session.status === 'starting') return null;
   if (session.status !== 'member') return <VisitorNavigator />;
   return (

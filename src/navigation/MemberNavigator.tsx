@@ -1,6 +1,8 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import { useState, type ComponentType } from 'react';
+import { useInboxNotifications } from '../hooks/friends/useInboxNotifications';
+import { useLinking } from './linking';
 import { accountScreens } from './routes/account';
 import { catalogueScreens } from './routes/catalogue';
 import { curationScreens } from './routes/curation';
@@ -11,6 +13,7 @@ import { searchScreens } from './routes/search';
 import { tastingScreens } from './routes/tasting';
 import { Tabs } from './Tabs';
 import { CONTAINER_PROPS, NO_HEADER } from './theme';
+import type { MemberParams } from './types';
 
 const Stack = createNativeStackNavigator();
 
@@ -28,8 +31,18 @@ const screens = {
 
 /** One stack above the tabs, so any page can open from anywhere and covers the tab bar. */
 export function MemberNavigator() {
+  const container = useNavigationContainerRef<MemberParams>();
+  const [navigation, setNavigation] = useState<typeof container>();
+  const linking = useLinking(navigation);
+  useInboxNotifications(navigation);
+
   return (
-    <NavigationContainer {...CONTAINER_PROPS}>
+    <NavigationContainer
+      {...CONTAINER_PROPS}
+      ref={container}
+      linking={linking}
+      onReady={() => setNavigation(container)}
+    >
       <Stack.Navigator screenOptions={NO_HEADER}>
         {Object.entries(screens).map(([name, screen]) => (
           <Stack.Screen key={name} name={name} component={screen as ComponentType} />

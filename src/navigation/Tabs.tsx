@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { TabBar, type TabLook } from '../components/common/TabBar';
+import { useFriends } from '../context/FriendsContext';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { DiscoverScreen } from '../screens/catalogue/DiscoverScreen';
 import { FriendsScreen } from '../screens/friends/FriendsScreen';
@@ -13,11 +14,12 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs() {
   const { t } = useTranslation();
+  const { waiting } = useFriends();
   const tabs: TabLook<keyof TabParams>[] = [
     { name: 'Discover', label: t('common.tabs.discover'), icon: 'compass' },
     { name: 'Taste', label: t('common.tabs.taste'), icon: 'wine' },
     { name: 'Learn', label: t('common.tabs.learn'), icon: 'school' },
-    { name: 'Friends', label: t('common.tabs.friends'), icon: 'people' },
+    { name: 'Friends', label: t('common.tabs.friends'), icon: 'people', badge: waiting },
     { name: 'Profile', label: t('common.tabs.profile'), icon: 'person' },
   ];
   return (

@@ -23,9 +23,11 @@ function onEvent({ type, detail }: Event): void {
   if (type === EventType.PRESS) tapped(detail.notification?.id);
 }
 
-// Set up on import, because the tap that launches the app comes before any screen.
-notifee.onForegroundEvent(onEvent);
-notifee.onBackgroundEvent(async (event) => onEvent(event));
+/** Called at launch, because the tap that starts the app comes before any screen. */
+export function startNotifications(): void {
+  notifee.onForegroundEvent(onEvent);
+  notifee.onBackgroundEvent(async (event) => onEvent(event));
+}
 
 export async function askToNotify(): Promise<boolean> {
   const { authorizationStatus } = await notifee.requestPermission();
@@ -67,6 +69,7 @@ export function watchNotificationTaps(listener: TapListener): () => void {
   };
 }
 
-export function clearNotifications(): Promise<void> {
-  return notifee.cancelDisplayedNotifications();
+/** Without an id, clears them all. */
+export function clearNotification(id?: string): Promise<void> {
+  return id ? notifee.cancelDisplayedNotification(id) : notifee.cancelDisplayedNotifications();
 }

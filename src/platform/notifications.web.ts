@@ -22,7 +22,9 @@ export function watchNotificationTaps(listener: (id: string) => void): () => voi
   };
 }
 
-export async function clearNotifications(): Promise<void> {
-  shown.forEach((notification) => notification.close());
-  shown.clear();
+export async function clearNotification(id?: string): Promise<void> {
+  for (const key of id ? [id] : [...shown.keys()]) {
+    shown.get(key)?.close();
+    shown.delete(key);
+  }
 }

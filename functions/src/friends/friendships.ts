@@ -99,6 +99,8 @@ export async function requestPeopleAt(
   );
   const failure = results.find((result) => result.status === 'rejected');
   if (failure) throw failure.reason;
+  if (only && results[0]?.status === 'fulfilled' && results[0].value === 'none')
+    throw new Refusal('friends.errors.gone');
 }
 
 /** Declines or cancels. A friendship that was accepted in the meantime stands. */

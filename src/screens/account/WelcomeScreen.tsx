@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { WelcomeArt } from '../../components/account/WelcomeArt';
 import { Button, Text } from '../../components/common';
+import { WaitingInviteNotice } from '../../components/friends/WaitingInviteNotice';
 import type { OnboardingProps } from '../../navigation/types';
 import { colors, radius, space } from '../../theme';
 
@@ -20,6 +21,7 @@ export function WelcomeScreen({ navigation }: OnboardingProps<'Welcome'>) {
           </Text>
           <Text centered>{t('account.welcome.pitch')}</Text>
         </View>
+        <WaitingInviteNotice />
         <Button label={t('account.welcome.start')} onPress={() => navigation.navigate('AgeGate')} />
         <Button
           variant="outline"

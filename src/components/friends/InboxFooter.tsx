@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { formatCode } from '../../../domain/codes';
+import type { Person } from '../../../domain/friends/friendship';
+import { useFriends } from '../../context/FriendsContext';
+import { useKeptCodes } from '../../hooks/friends/useKeptCodes';
+import { EmptyState, GroupCaption, IconButton, ListRow, Loaded } from '../common';
+import { IconDisc } from './IconDisc';
+import { PersonRow } from './PersonRow';
+
+/** Below what has arrived: what the user has started, and the inbox's empty or failed state. */
+export function InboxFooter({ onPerson }: { onPerson: (person: Person) => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { inbox, asked } = useFriends();
+  const { codes, forget } = useKeptCodes();
+
+  return (
+    <>
+      {codes.length > 0 && <GroupCaption title={t('friends.inbox.kept')} />}
+      {codes.map((code) => (
+        <ListRow
+          key={code}
+          title={formatCode(code)}
+          subtitle={t('friends.add.title')}
+          leading={<IconDisc icon="person-add" />}
+          onPress={() => navigation.navigate('AddFriend', { code })}
+          actions={
+            <IconButton
+              icon="close"
+              color="muted"
+              label={`${t('common.remove')}, ${formatCode(code)}`}
+              onPress={() => forget(code)}
+            />
+          }
+        />
+      ))}
+      {asked.length > 0 && <GroupCaption title={t('friends.add.requestsSent')} />}
+      {asked.map((person) => (
+        <PersonRow key={person.id} person={person} onPress={() => onPerson(person)} />
+      ))}
+      <Loaded from={inbox}>
+        {(entries) =>
+          entries.length + codes.length + asked.length === 0 && (
+            <EmptyState
+              icon="mail-open-outline"
+              title={t('friends.inbox.empty')}
+              hint={t('friends.inbox.emptyHint')}
+            />
+          )
+        }
+      </Loaded>
+    </>
+  );
+}

@@ -1,0 +1,10 @@
+// What other features reuse.
+export * from './AddEveryoneButton';
+export * from './CodeField';
+export * from './InviteCard';
+export * from './LinkQr';
+export * from './PersonRow';
+export * from './PersonSheet';
+export * from './RecipientPicker';
+export * from './SendToFriendSheet';
+export * from './WaitingInviteNotice';

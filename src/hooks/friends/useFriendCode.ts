@@ -1,0 +1,59 @@
+import { useCallback, useEffect, useState } from 'react';
+import { Refusal, type Reason } from '../../../domain/calls/refusal';
+import type { CodeOwner } from '../../../domain/friends/calls';
+import { call } from '../../api/call';
+import { useAccount } from '../../context/AccountContext';
+import { useFriends } from '../../context/FriendsContext';
+import { haptics } from '../../platform/haptics';
+import { useAction } from '../common/useAction';
+import { useFetched } from '../common/useFetched';
+import { useKeptCodes } from './useKeptCodes';
+
+const VERDICTS: Reason[] = ['friends.errors.ownCode', 'friends.errors.unknownCode'];
+
+/** Looks a code up. It is kept on the phone until the user has seen the answer. */
+export function useCodeOwner(code: string) {
+  const isOwn = useAccount().account.friendCode === code;
+  const { keep, forget } = useKeptCodes();
+  const owner = useFetched(
+    useCallback(async () => {
+      if (isOwn) throw new Refusal('friends.errors.ownCode');
+      return call('lookUpFriendCode', { code });
+    }, [code, isOwn]),
+  );
+
+  const answered =
+    isOwn ||
+    owner.status === 'ready' ||
+    (owner.status === 'error' && VERDICTS.includes(owner.reason));
+  useEffect(() => void (answered ? forget : keep)(code), [answered, code, forget, keep]);
+
+  return { owner, answered };
+}
+
+/** Sends the request, and follows what becomes of it. */
+export function useFriendRequest(code: string, owner: CodeOwner) {
+  const { keep, forget } = useKeptCodes();
+
+  // A call's reply and the listeners come in either order: whichever changed last is shown.
+  const live = useFriends().standingWith(owner.id);
+  const [standing, setStanding] = useState(owner.relation);
+  const [lastLive, setLastLive] = useState(live);
+  if (live !== lastLive) {
+    setLastLive(live);
+    setStanding(live);
+  }
+
+  const request = useAction(
+    async () => {
+      keep(code);
+      const relation = await call('requestFriend', { code });
+      forget(code);
+      haptics.success();
+      setStanding((current) => (current === standing ? relation : current));
+    },
+    { inline: true },
+  );
+
+  return { standing, request };
+}

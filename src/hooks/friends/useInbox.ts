@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+import type { Friendship } from '../../../domain/friends/friendship';
+import { inboxEntries, type InboxEntry } from '../../../domain/friends/inbox';
+import { watchInbox } from '../../api/friends';
+import type { Remote } from '../common/remote';
+import { useLive } from '../common/useLive';
+
+/** Friend requests and delivered items as one list, ready once both are. */
+export function useInbox(uid: string, requests: Remote<Friendship[]>): Remote<InboxEntry[]> {
+  const items = useLive(useMemo(() => watchInbox(uid), [uid]));
+
+  return useMemo(() => {
+    function retry() {
+      requests.retry();
+      items.retry();
+    }
+    if (requests.status !== 'ready') return { ...requests, retry };
+    if (items.status !== 'ready') return { ...items, retry };
+    return { ...items, value: inboxEntries(uid, requests.value, items.value), retry };
+  }, [items, requests, uid]);
+}

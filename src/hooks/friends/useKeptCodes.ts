@@ -1,0 +1,24 @@
+import { useCallback } from 'react';
+import { MAX_KEPT } from '../../../domain/friends/limits';
+import { useAccount } from '../../context/AccountContext';
+import { storedKeptCodes } from '../../storage/friends';
+import { userStore } from '../../storage/stores';
+import { useStored } from '../common/useStored';
+
+const NONE: string[] = [];
+
+/** Friend codes that were typed, opened or scanned with no signal. */
+export function useKeptCodes() {
+  const [codes, change] = useStored(userStore(useAccount().uid), storedKeptCodes, NONE);
+  return {
+    codes,
+    keep: useCallback(
+      (code: string) => change((before) => [...new Set([...before, code])].slice(-MAX_KEPT)),
+      [change],
+    ),
+    forget: useCallback(
+      (code: string) => change((before) => before.filter((each) => each !== code)),
+      [change],
+    ),
+  };
+}

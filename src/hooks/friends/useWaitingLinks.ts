@@ -1,0 +1,38 @@
+import { useCallback, useEffect } from 'react';
+import { MAX_KEPT } from '../../../domain/friends/limits';
+import { isSameTarget, parseLink, type LinkTarget } from '../../../domain/links';
+import { linkOrigin, watchLinks } from '../../platform/links';
+import { storedWaitingLinks } from '../../storage/friends';
+import { deviceStore } from '../../storage/stores';
+import { useStored } from '../common/useStored';
+
+const NONE: LinkTarget[] = [];
+const without = (links: LinkTarget[], link: LinkTarget) =>
+  links.filter((each) => !isSameTarget(each, link));
+
+/** Every link waits here, through sign-up and restarts, until a member's screens can show it. */
+export function useWaitingLinks() {
+  const [links, change] = useStored(deviceStore, storedWaitingLinks, NONE);
+  return {
+    links,
+    count: links.length,
+    add: useCallback(
+      (link: LinkTarget) => change((before) => [...without(before, link), link].slice(-MAX_KEPT)),
+      [change],
+    ),
+    remove: useCallback((link: LinkTarget) => change((before) => without(before, link)), [change]),
+  };
+}
+
+/** Takes in links whoever is signed in. Call it once, above the choice of navigator. */
+export function useLinkCapture(): void {
+  const { add } = useWaitingLinks();
+  useEffect(
+    () =>
+      watchLinks((url) => {
+        const link = parseLink(url, linkOrigin);
+        if (link) add(link);
+      }),
+    [add],
+  );
+}
