@@ -65,7 +65,7 @@ export function cleanRow(row: ProducerRow, report: Report): CleanRow | undefined
     name && locate(row, field('an overlong town', row.town, upTo(MAX_NAME_LENGTH)), report);
   if (!name || !location) return leaveOutDrinks(row, report);
   const { position } = location;
-  const hours = position && convertOsmHours(tidy(row.hoursText) ?? '');
+  const hours = position && convertOsmHours(tidy(row.hoursText?.replace(/;?\n+/g, '; ')) ?? '');
   if (hours?.spans.length === 0 && !hours.byAppointment) {
     report.mended(row, 'kept hours as text, with no open or closed status', row.hoursText);
   }

@@ -12,9 +12,13 @@ const OWN_WORDS: Partial<Record<ProducerKind, RegExp>> = {
   distillery: /\bd[ie]still/,
 };
 
+const plainWords = (name: string) => matchWords(name).join(' ');
+
+export const nameSaysKind = (name: string, kind: ProducerKind): boolean => OWN_WORDS[kind]?.test(plainWords(name)) ?? false;
+
 /** Sources file meaderies, cideries and sake breweries under the nearest trade that they know. */
 export function kindByName(name: string, filedAs: ProducerKind): ProducerKind {
-  const words = matchWords(name).join(' ');
-  if (OWN_WORDS[filedAs]?.test(words)) return filedAs;
-  return TELLING_WORDS.find(([, pattern]) => pattern.test(words))?.[0] ?? filedAs;
+  const words = plainWords(name);
+  const told = TELLING_WORDS.find(([, pattern]) => pattern.test(words))?.[0];
+  return told && !nameSaysKind(name, filedAs) ? told : filedAs;
 }

@@ -78,7 +78,8 @@ export const importOpenBeerDatabase: Importer = (folder, report) => {
         key: `${source}:${row.id}`,
         name: repair(row.name),
         kind,
-        country: row.country,
+        // Two countries now, so the position decides.
+country: row.country === 'Serbia and Montenegro' ? undefined : row.country,
         state: repair(row.state),
         town: repair(row.city),
         address:

@@ -43,7 +43,7 @@ export const importOpenBreweryDb: Importer = (folder, report) => {
   return {
     producers: mapDefined(table, (row) => {
       const origin = { source, ref: row.id, name: row.name } as const;
-      const fault = FAULT_OF_TYPE.get(row.brewery_type) ?? faultInName(row.name);
+      const fault = FAULT_OF_TYPE.get(row.brewery_type) ?? faultInName(row.name, row.website_url);
       if (fault) return report.leftOut(origin, fault);
       const street = joinParts([row.address_1, row.address_2]);
       const streetsAtPoint = unique(rowsAt.get(pointKey(row))?.map((r) => r.address_1) ?? []);

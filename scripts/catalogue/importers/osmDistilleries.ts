@@ -14,7 +14,7 @@ export const importOsmDistilleries: Importer = (folder, report) => ({
     readOsmFeatures(join(folder, 'distilleries.geojson')),
     ({ ref, position, tags: { name = '', website, source: takenFrom = '' } }) => {
       const origin = { source, ref, name } as const;
-      const fault = OPENLY_LICENSED.includes(takenFrom) ? faultInName(name) : 'not openly licensed';
+      const fault = OPENLY_LICENSED.includes(takenFrom) ? faultInName(name, website) : 'not openly licensed';
       if (fault) return report.leftOut(origin, fault);
       return {
         ...origin,

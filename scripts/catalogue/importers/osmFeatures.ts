@@ -127,7 +127,8 @@ export function producerFromFeature(
 ): ProducerRow | undefined {
   const origin = { source, ref, name: tags.name ?? tags['name:en'] ?? '' };
   const kind = kindOf(tags, origin.name);
-  const fault = lifecycleFault(tags) ?? (kind && faultInName(origin.name));
+  const website = tags.website ?? tags['contact:website'] ?? tags.url;
+const fault = lifecycleFault(tags) ?? (kind && faultInName(origin.name, website));
   if (fault || !kind) return report.leftOut(origin, fault ?? 'not a producer');
   if (!position) return report.leftOut(origin, 'no position');
   return {
@@ -138,7 +139,7 @@ export function producerFromFeature(
     aliases: aliasesOf(tags),
     town: tags['addr:city'],
     address: addressOf(tags),
-    website: tags.website ?? tags['contact:website'] ?? tags.url,
+    website,
     phone: tags.phone ?? tags['contact:phone'],
     hoursText: tags.opening_hours,
   };

@@ -5,6 +5,8 @@ import type { Importer } from '../rows';
 import { readStarter } from '../starter/readStarter';
 
 const source = 'starter';
+/** Elsewhere wine regions take no notice of state lines, and hang under their country. */
+const BROWSED_BY_STATE = ['AR', 'AU', 'BR', 'CA', 'JP', 'MX', 'US', 'ZA'];
 const regionKey = (key: string) => `starter:${key}`;
 const townCentre = (country: string, town: string, state?: string) =>
   findTown(country, town, stateCodeOf(country, state));
@@ -18,8 +20,7 @@ export const importStarter: Importer = (folder) => {
       ref: key,
       key: regionKey(key),
       parents: parent ? [regionKey(parent)] : [],
-      // Otherwise it is only the state of the centre, and the region may reach into others.
-      state: region.wholeState ? state : undefined,
+      state: region.wholeState || BROWSED_BY_STATE.includes(region.country) ? state : undefined,
       centre: townCentre(region.country, centre, state),
     })),
     producers: producers.map(({ unlocated, near, region, drinks, ...producer }) => ({

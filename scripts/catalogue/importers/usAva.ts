@@ -17,7 +17,7 @@ const fileSchema = z.object({
   features: z.array(
     z.object({
       properties: z.object({
-        ava_id: z.string(),
+        ava_id: z.string().nullish(),
         name: z.string(),
         state: barList,
         county: barList,
@@ -38,7 +38,7 @@ const fileSchema = z.object({
 export const importUsAva: Importer = (folder, report) => {
   const { features } = readJson(join(folder, 'avas.geojson'), fileSchema);
   const areas = mapDefined(features, ({ properties, geometry: { coordinates } }) => {
-    const origin = { source, ref: properties.ava_id, name: properties.name } as const;
+    const origin = { source, ref: properties.ava_id ?? properties.name, name: properties.name } as const;
     if (properties.valid_end) return report.leftOut(origin, 'superseded');
     return { ...properties, origin, outline: coordinates, box: boxAround(pointsOf(coordinates)) };
   });

@@ -8,7 +8,7 @@ import { partsOf, type NameParts } from './names';
 
 export const SAME_DOOR_KM = 0.15;
 export const SAME_PREMISES_KM = 0.5;
-const NEIGHBOURING_KM = 5;
+export const NEIGHBOURING_KM = 5;
 export const SAME_TOWN_KM = 30;
 const SAME_REGION_KM = 150;
 
@@ -20,10 +20,18 @@ export interface Candidate extends NameParts {
   site?: string;
 }
 
+/** The name as other lists may write it. */
+function spellingsOf({ name, kind }: PlacedRow): string[] {
+  const [head = name] = name.split(/ [-–—] | \(/);
+  const spellings = partsOf(head).words.length > 0 ? [name, head] : [name];
+  // One list of breweries has lost its accented letters altogether: "Weissbru".
+  return kind === 'brewery' ? [...spellings, name.replace(/[à-ž]/g, '')] : spellings;
+}
+
 export const toCandidate = (row: PlacedRow): Candidate => ({
   ...partsOf(row.name),
   row,
-  cores: unique([row.name, ...row.aliases].map((name) => partsOf(name).core)),
+  cores: unique([...spellingsOf(row), ...row.aliases].map((name) => partsOf(name).core)),
   site: siteName(row.website),
 });
 
@@ -63,10 +71,19 @@ export function areNeighbouringNamesakesOne(a: Candidate, b: Candidate): boolean
 
 /** For rows at one door: "Loosen" and "Weingut Dr. Loosen". */
 export function isShortFormOf(a: Candidate, b: Candidate): boolean {
-  if (!sameTrade(a, b) || a.words.length === 0) return false;
+  if (b.row.approximate || !sameTrade(a, b) || a.words.length === 0) return false;
   // In one village street, Weingut Schmitt and Weingut Karl Schmitt are often two families.
   if (a.row.source === b.row.source && (!a.site || a.site !== b.site)) return false;
   return a.words.every((word) => b.words.includes(word));
+}
+
+/** For a well-known producer and a row in its town: "Penfolds" and "Penfolds Magill". */
+export function beginsTheNameOf(famous: Candidate, other: Candidate): boolean {
+  if (other.row.source === 'starter' || !sameTrade(famous, other)) return false;
+  if (differ(famous.site, other.site) || differ(famous.title, other.title)) return false;
+  // Half of Margaux is called Margaux something.
+  if (townKey(famous.row.town ?? '').includes(famous.core)) return false;
+  return famous.words.length > 0 && famous.words.every((word, at) => other.words[at] === word);
 }
 
 /** For a row with no position: nothing known of it speaks against its being `other`. */
@@ -74,7 +91,7 @@ export function couldBe(vague: Candidate, other: Candidate): boolean {
   const [a, b] = [vague.row, other.row];
   if (!sameTrade(vague, other) || differ(vague.title, other.title)) return false;
   if (differ(a.stateCode, b.stateCode)) return false;
-  if (inSameTown(a, b)) return true;
+  if (inSameTown(a, b) || a.key === b.key) return true;
   if (a.source === b.source) {
     return !a.town && !b.town && !!a.stateCode && a.home === b.home && vague.full === other.full;
   }
@@ -86,10 +103,12 @@ export function couldBe(vague: Candidate, other: Candidate): boolean {
 
 /** Rows that share one of these are one producer, however far apart they are. */
 export function proofsOf({ row, site, cores, words }: Candidate): string[] {
-  if (!site) return [row.key];
+  // A spreadsheet's key is only a name and a town, and there is more than one Springfield.
+const keys = row.source === 'csv' ? [] : [row.key];
+if (!site) return keys;
   // A word of the name that is also in its web address is the brand. A town's name is not.
   const brands = words.filter(
     (word) => word.length >= 4 && site.includes(word) && !townKey(row.town ?? '').includes(word),
   );
-  return [row.key, ...[...cores, ...brands].map((name) => `${row.country} ${site} ${name}`)];
+  return [...keys, ...[...cores, ...brands].map((name) => `${row.country} ${site} ${name}`)];
 }

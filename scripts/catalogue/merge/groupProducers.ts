@@ -4,8 +4,10 @@ import type { Report } from '../report';
 import type { PlacedRow } from '../rows';
 import {
   areNeighbouringNamesakesOne,
+  beginsTheNameOf,
   couldBe,
   isShortFormOf,
+  NEIGHBOURING_KM,
   proofsOf,
   SAME_DOOR_KM,
   SAME_TOWN_KM,
@@ -23,12 +25,15 @@ function joinProven(candidates: Candidate[], groups: Groups<Candidate>) {
   }
 }
 
-function joinAtOneDoor(candidates: Candidate[], groups: Groups<Candidate>) {
-  const exact = candidates.filter(({ row }) => row.position && !row.approximate);
-  const nearest = indexByPosition(exact, ({ row }) => row.position!);
-  for (const one of exact) {
-    for (const other of nearest(one.row.position!, MOST_COMPARED, SAME_DOOR_KM)) {
-      if (isShortFormOf(one, other)) groups.join(one, other);
+function joinShortForms(candidates: Candidate[], groups: Groups<Candidate>) {
+  const located = candidates.filter(({ row }) => row.position);
+  const nearest = indexByPosition(located, ({ row }) => row.position!);
+  for (const one of located) {
+    const famous = one.row.source === 'starter';
+    if (one.row.approximate && !famous) continue;
+    const [km, matches] = famous ? [NEIGHBOURING_KM, beginsTheNameOf] : [SAME_DOOR_KM, isShortFormOf];
+    for (const other of nearest(one.row.position!, MOST_COMPARED, km)) {
+      if (matches(one, other)) groups.join(one, other);
     }
   }
 }
@@ -75,7 +80,7 @@ export function groupProducers(rows: PlacedRow[], report: Report): NonEmpty<Plac
 
   const groups = new Groups<Candidate>();
   joinProven(candidates, groups);
-  joinAtOneDoor(candidates, groups);
+  joinShortForms(candidates, groups);
   for (const list of namesakes) joinNeighbours(list, groups);
   for (const list of namesakes) joinUnlocated(list, groups);
 

@@ -12,12 +12,13 @@ const TRADE_WORDS = wordSet(`
   microbrewery taproom brauerei privatbrauerei bierbrauerei brauhaus brasserie microbrasserie
   brouwerij bierbrouwerij birrificio cerveceria cervejaria pivovar browar bryggeri panimo
   distillery distilleries distilling distillers spirits whisky whiskey distillerie destillerie
-  distilleria destileria destilaria brennerei palenica
+  distilleria destileria destilaria brennerei palenica rum cognac calvados birra
   meadery mead cidery cider cidrerie sidreria sake shuzo`);
 
 const SMALL_WORDS = wordSet(`
   the and et und y e de du des del della di da do d l la le les el il
-  co company inc llc ltd limited corp plc pty gmbh ag kg eg gbr sa sl srl spa sarl scea earl nv bv`);
+  co company inc llc ltd limited corp plc pty gmbh ag kg eg gbr sa sl srl spa sarl scea earl nv bv
+  zrt kft`);
 
 /** Château Latour and Domaine Latour are different houses. */
 const TITLES = wordSet('chateau domaine cave cooperative cooperativa sociale winzergenossenschaft');
@@ -38,8 +39,10 @@ export interface NameParts {
 // Mühle is also written Muehle.
 const withoutUmlautE = (word: string) => word.replace(/([aou])e/g, '$1');
 
+const withoutDottedInitials = (name: string) => name.replace(/(?<=\b[A-Za-z])\.(?=[A-Za-z]\b)/g, '');
+
 export const partsOf = memoize((name: string): NameParts => {
-  const all = matchWords(name);
+  const all = matchWords(withoutDottedInitials(name));
   const large = all.filter((word) => !SMALL_WORDS.has(word));
   const words = large
     .filter((word) => !TRADE_WORDS.has(word))

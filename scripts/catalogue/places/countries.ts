@@ -16,7 +16,10 @@ function codesByName(languages: string[]): Map<string, string> {
   );
 }
 
-const inEnglish = lazy(() => codesByName(['en']));
+const EVERYDAY_NAMES = Object.entries({
+  england: 'GB', scotland: 'GB', wales: 'GB', northernireland: 'GB', holland: 'NL', korea: 'KR', macedoniatheformeryugoslavrepublicof: 'MK',
+});
+const inEnglish = lazy(() => new Map([...codesByName(['en']), ...EVERYDAY_NAMES]));
 const inAnyLanguage = lazy(() => codesByName(countries.getSupportedLanguages()));
 
 /** The ISO code for a country's code or name, in any language. England is `GB`. */

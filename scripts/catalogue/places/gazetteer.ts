@@ -3,6 +3,7 @@ import { groupBy, lazy, memoize } from '../collections';
 import { readText } from '../files';
 import type { Point } from '../rows';
 import { indexByPosition, kmBetween } from './positionIndex';
+import townNames from './townNames.json';
 
 export interface Town extends Point {
   name: string;
@@ -35,11 +36,13 @@ export const townsIn = (country: string): Town[] => townsByCountry().get(country
 /** "Frankfurt am Main" is also looked up as "Frankfurt". */
 const QUALIFIER = / (am|an der|im|in der|in|bei|ob der|upon) .*| \(.*| City$/;
 
+/** The gazetteer has one name a town, in English for some cities and not for others. */
+const OTHER_NAMES: Record<string, Record<string, string[]> | undefined> = townNames;
+
 const nameIndex = memoize((country: string) => ({
   full: groupBy(townsIn(country), ({ name }) => [matchKey(name)]),
-  short: groupBy(townsIn(country), ({ name }) =>
-    QUALIFIER.test(name) ? [matchKey(name.replace(QUALIFIER, ''))] : [],
-  ),
+  other: groupBy(townsIn(country), ({ name }) =>
+    (QUALIFIER.test(name) ? [name.replace(QUALIFIER, '')] : (OTHER_NAMES[country]?.[name] ?? [])).map(matchKey)),
 }));
 
 const positionIndex = memoize((country: string) =>
@@ -50,8 +53,8 @@ const positionIndex = memoize((country: string) =>
 export const townKey = memoize(matchKey);
 
 export function townsNamed(country: string, name: string): Town[] {
-  const { full, short } = nameIndex(country);
-  return full.get(townKey(name)) ?? short.get(townKey(name)) ?? [];
+  const { full, other } = nameIndex(country);
+  return full.get(townKey(name)) ?? other.get(townKey(name)) ?? [];
 }
 
 /** The town of that name, unless namesakes in different places leave it in doubt. */

@@ -17,6 +17,12 @@ function regionNamed(tree: RegionTree, country: string, name?: string): RegionNo
   return isNoArea ? tree.state(country, stateCode) : undefined;
 }
 
+/** Valpolicella Classico lies in Valpolicella. */
+function regionItIsNamedAfter(tree: RegionTree, country: string, name: string) {
+  const [, outer] = /^(.+?)[ -](Classico|Superiore|Villages|Colli)\b/.exec(name) ?? [];
+  return outer ? tree.find(country, outer) : undefined;
+}
+
 /** A region that rows name and no list of regions knows is added where those rows are. */
 function addNamedRegions(rows: CleanRow[], tree: RegionTree): void {
   const mentions = rows.flatMap((row) =>
@@ -35,7 +41,7 @@ function addNamedRegions(rows: CleanRow[], tree: RegionTree): void {
     ] = group;
     const centre = middleOf(mapDefined(group, ({ row }) => row.position));
     const area = tree.newArea(country, name);
-    area.parent = smallestAround(group.map(({ row }) => tree.state(country, row.stateCode)));
+    area.parent = regionItIsNamedAfter(tree, country, name) ?? smallestAround(group.map(({ row }) => tree.state(country, row.stateCode)));
     tree.describe(area, { source, ref, key: name, name, country, centre, updatedAt });
   }
 }

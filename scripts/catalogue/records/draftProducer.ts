@@ -1,0 +1,56 @@
+import { CATEGORY_OF_KIND, type ProducerKind } from '../../../domain/catalogue/kinds';
+import type { Producer } from '../../../domain/catalogue/records';
+import { otherNames } from '../clean/text';
+import { mapDefined, unique, type NonEmpty } from '../collections';
+import { nameSaysKind } from '../importers/kindByName';
+import { inSameTown, kmApart, SAME_PREMISES_KM } from '../merge/evidence';
+import { partsOf } from '../merge/names';
+import { byTrust } from '../merge/precedence';
+import type { PlacedRow } from '../rows';
+import { firstKnown, keysOf, narrowestRegion, provenance, type Draft } from './draft';
+
+const isBranch = ({ name, venueName = name }: PlacedRow) => Number(venueName !== name);
+
+const headOfficeFirst = (a: PlacedRow, b: PlacedRow) =>
+  byTrust(a, b) || isBranch(a) - isBranch(b) || partsOf(a.name).words.length - partsOf(b.name).words.length;
+
+/** A chain listed only as "Anvil Carlsbad" and "Anvil Ocean Beach" is called "Anvil". */
+function nameOf({ name, town }: PlacedRow, rows: PlacedRow[]): string {
+  if (!town || !name.endsWith(` ${town}`)) return name;
+  const company = name.slice(0, -town.length).replace(/( of| at| de|[ ,–-])+$/, '');
+  const isChain = rows.some((row) => row.name.startsWith(company) && !row.name.includes(town));
+  return isChain && partsOf(company).words.length > 0 ? company : name;
+}
+
+function kindsOf(rows: PlacedRow[]): ProducerKind[] {
+  const kinds = unique(rows.map(({ kind }) => kind));
+  // Mappers file sake breweries as wineries.
+  return kinds.includes('sake_brewery') ? kinds.filter((kind) => kind !== 'winery') : kinds;
+}
+
+export function draftProducer(group: NonEmpty<PlacedRow>): Draft<Producer> {
+  const rows = [...group].sort(headOfficeFirst);
+  const lead = rows[0]!;
+  const seat = rows.find(({ town }) => town) ?? lead;
+  const atSeat = rows.filter((row) => inSameTown(seat, row) || kmApart(seat, row) <= SAME_PREMISES_KM);
+  const name = nameOf(lead, rows);
+  const kinds = kindsOf(rows);
+  return {
+    keys: keysOf(group),
+    record: {
+      name,
+      aliases: otherNames(name, rows.flatMap((row) => [row.name, ...row.aliases])),
+      country: lead.country,
+      kind: kinds.find((kind) => kinds.length > 1 && nameSaysKind(name, kind)) ?? kinds[0]!,
+      categories: unique([
+        ...mapDefined(kinds, (kind) => CATEGORY_OF_KIND[kind]),
+        ...rows.flatMap(({ drinks }) => drinks.map(({ category }) => category)),
+      ]),
+      regionId: narrowestRegion([seat, ...atSeat]).id,
+      town: seat.town,
+      description: firstKnown(rows, 'description'),
+      website: firstKnown(rows, 'website'),
+      ...provenance(rows),
+    },
+  };
+}
