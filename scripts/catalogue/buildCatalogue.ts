@@ -3,6 +3,7 @@ import { cleanRow } from './clean/cleanRow';
 import { mapDefined } from './collections';
 import { groupProducers } from './merge/groupProducers';
 import { bySeniority } from './merge/precedence';
+import { shareRegions } from './merge/shareRegions';
 import type { IdBook } from './records/idBook';
 import { toRecords } from './records/toRecords';
 import { buildRegionTree } from './regions/buildRegionTree';
@@ -35,7 +36,11 @@ export function buildCatalogue(inputs: Imported[], { ids, report, progress }: To
   const placed = placeInRegions(cleaned, tree);
 
   progress('Merging producers');
-  const { producers, drinks, venues } = toRecords(groupProducers(placed, report), ids, report);
+  const { producers, drinks, venues } = toRecords(
+    groupProducers(placed, report).map(shareRegions),
+    ids,
+    report,
+  );
   const inUse = [...producers, ...drinks, ...venues].map(({ regionId }) => regionId);
   return { producers, drinks, venues, regions: tree.toRecords(new Set(inUse)) };
 }

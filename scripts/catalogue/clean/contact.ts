@@ -19,11 +19,10 @@ export function cleanWebsite(text: string): string | undefined {
 const SHARED_SITE =
   /(^|\.)(facebook|fb|instagram|twitter|google|goo|linktr|untappd|yelp|tripadvisor|wikipedia|archive|canmore|whisky-distilleries)\.[a-z.]+$/;
 
-/** What a producer's own site is called, without `www` or the ending: its .com and .de are one. */
-export function siteName(website: string | undefined): string | undefined {
-  const host = website && /^https?:\/\/(?:www\d?\.)?([^/:?#]+)/.exec(website)?.[1];
-  if (!host || SHARED_SITE.test(host)) return undefined;
-  return host.replace(/(\.(com?|org|net|ne|or))?\.[a-z0-9-]+$/, '').replaceAll('-', '');
+/** The host of a producer's own site, without `www`. */
+export function ownHost(website: string | undefined): string | undefined {
+  const host = website && /^(?:https?:\/\/)?(?:www\d?\.)?([^/:?#]+)/.exec(website)?.[1];
+  return host && !SHARED_SITE.test(host) ? host : undefined;
 }
 
 /** The first number in `text`, if it can be dialled. */

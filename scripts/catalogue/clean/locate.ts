@@ -3,6 +3,7 @@ import { findTown, nearestTowns, townsNamed } from '../places/gazetteer';
 import { rounded } from '../places/geometry';
 import { kmBetween } from '../places/positionIndex';
 import { stateCodeOf } from '../places/states';
+import { usStateAt } from '../places/usStates';
 import type { Report } from '../report';
 import type { CleanRow, Point, ProducerRow } from '../rows';
 import { tidy } from './text';
@@ -39,17 +40,23 @@ function positionInCountry(row: ProducerRow, country: string, report: Report): P
   return mended;
 }
 
-/** The state and town around a position. Close to a state line the state is left open. */
+/** "Paris 08 Élysée" is Paris. */
+const DISTRICT = / \d\d( .*)?$/;
+
+/** The state and town around a position. Near a state line that has no outline, it is left open. */
 function surroundings(country: string, position: Point) {
-  const [nearest, ...others] = nearestTowns(country, position, 3, NEAREST_STATE_KM);
-  if (!nearest) return {};
+  const outlined = country === 'US' ? usStateAt(position) : undefined;
+  const [nearest, ...others] = nearestTowns(country, position, 3, NEAREST_STATE_KM).filter(
+    ({ stateCode }) => !outlined || stateCode === outlined,
+  );
+  if (!nearest) return { stateCode: outlined };
   const km = kmBetween(position, nearest);
   const inDoubt = others.some(
     (other) => other.stateCode !== nearest.stateCode && kmBetween(position, other) < km * 1.5,
   );
   return {
     stateCode: inDoubt ? undefined : nearest.stateCode,
-    town: km <= NEAREST_TOWN_KM ? nearest.name : undefined,
+    town: km <= NEAREST_TOWN_KM ? nearest.name.replace(DISTRICT, '') : undefined,
   };
 }
 

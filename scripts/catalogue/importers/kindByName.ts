@@ -14,7 +14,8 @@ const OWN_WORDS: Partial<Record<ProducerKind, RegExp>> = {
 
 const plainWords = (name: string) => matchWords(name).join(' ');
 
-export const nameSaysKind = (name: string, kind: ProducerKind): boolean => OWN_WORDS[kind]?.test(plainWords(name)) ?? false;
+export const nameSaysKind = (name: string, kind: ProducerKind): boolean =>
+  OWN_WORDS[kind]?.test(plainWords(name)) ?? false;
 
 /** Sources file meaderies, cideries and sake breweries under the nearest trade that they know. */
 export function kindByName(name: string, filedAs: ProducerKind): ProducerKind {

@@ -79,7 +79,7 @@ export const importOpenBeerDatabase: Importer = (folder, report) => {
         name: repair(row.name),
         kind,
         // Two countries now, so the position decides.
-country: row.country === 'Serbia and Montenegro' ? undefined : row.country,
+        country: row.country === 'Serbia and Montenegro' ? undefined : row.country,
         state: repair(row.state),
         town: repair(row.city),
         address:

@@ -28,7 +28,9 @@ export const importOsmBreweriesCanada: Importer = (folder, report) => {
   return {
     producers: mapDefined(table, (row) => {
       const origin = { source: 'osm-breweries-canada', ref: row.id, name: row.name } as const;
-      const fault = row.id.startsWith('osm:') ? faultInName(row.name, row.website_url) : 'not from OpenStreetMap';
+      const fault = row.id.startsWith('osm:')
+        ? faultInName(row.name, row.website_url)
+        : 'not from OpenStreetMap';
       if (fault) return report.leftOut(origin, fault);
       return {
         ...origin,

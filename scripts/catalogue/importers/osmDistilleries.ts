@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { siteName } from '../clean/contact';
+import { ownHost } from '../clean/contact';
 import { mapDefined } from '../collections';
 import type { Importer } from '../rows';
 import { kindByName } from './kindByName';
@@ -14,7 +14,9 @@ export const importOsmDistilleries: Importer = (folder, report) => ({
     readOsmFeatures(join(folder, 'distilleries.geojson')),
     ({ ref, position, tags: { name = '', website, source: takenFrom = '' } }) => {
       const origin = { source, ref, name } as const;
-      const fault = OPENLY_LICENSED.includes(takenFrom) ? faultInName(name, website) : 'not openly licensed';
+      const fault = OPENLY_LICENSED.includes(takenFrom)
+        ? faultInName(name, website)
+        : 'not openly licensed';
       if (fault) return report.leftOut(origin, fault);
       return {
         ...origin,
@@ -23,7 +25,7 @@ export const importOsmDistilleries: Importer = (folder, report) => ({
         position,
         website,
         // Wikidata lists distilleries that closed a century ago, and this file does not mark them.
-        unconfirmed: takenFrom === 'wikidata' && !siteName(website),
+        unconfirmed: takenFrom === 'wikidata' && !ownHost(website),
       };
     },
   ),

@@ -128,7 +128,7 @@ export function producerFromFeature(
   const origin = { source, ref, name: tags.name ?? tags['name:en'] ?? '' };
   const kind = kindOf(tags, origin.name);
   const website = tags.website ?? tags['contact:website'] ?? tags.url;
-const fault = lifecycleFault(tags) ?? (kind && faultInName(origin.name, website));
+  const fault = lifecycleFault(tags) ?? (kind && faultInName(origin.name, website));
   if (fault || !kind) return report.leftOut(origin, fault ?? 'not a producer');
   if (!position) return report.leftOut(origin, 'no position');
   return {

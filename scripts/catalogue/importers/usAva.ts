@@ -38,7 +38,11 @@ const fileSchema = z.object({
 export const importUsAva: Importer = (folder, report) => {
   const { features } = readJson(join(folder, 'avas.geojson'), fileSchema);
   const areas = mapDefined(features, ({ properties, geometry: { coordinates } }) => {
-    const origin = { source, ref: properties.ava_id ?? properties.name, name: properties.name } as const;
+    const origin = {
+      source,
+      ref: properties.ava_id ?? properties.name,
+      name: properties.name,
+    } as const;
     if (properties.valid_end) return report.leftOut(origin, 'superseded');
     return { ...properties, origin, outline: coordinates, box: boxAround(pointsOf(coordinates)) };
   });

@@ -5,7 +5,8 @@ import type { Importer } from '../rows';
 
 const source = 'x-wines';
 /** Labels for wine from anywhere in a country. */
-const NO_PLACE = /^(Vin de (France|Pays|Table)|Vino (d'Italia|de España|da Tavola)|Wine of .*|Vinho de Portugal|Grappa .*)$/;
+const NO_PLACE =
+  /^(Vin de (France|Pays|Table)|Vino (d'Italia|de España|da Tavola)|Wine of .*|Vinho de Portugal|Grappa .*)$/;
 const POMACE_BRANDY = /\bGrappa\b|^Marc d/;
 
 /** A Python list of strings. "Syrah/Shiraz" is one grape under two names, so the first is kept. */
@@ -14,7 +15,9 @@ const readGrapes = (list: string) =>
 
 /** A cru or a style of sherry belongs to its appellation. */
 const readRegion = (name: string) =>
-  NO_PLACE.test(name) ? undefined : name.replace(/ (\(|1er Cru|Premier Cru|Grand Cru).*$/, '').replace(/.* Sherry$/, 'Jerez');
+  NO_PLACE.test(name)
+    ? undefined
+    : name.replace(/ (\(|1er Cru|Premier Cru|Grand Cru).*$/, '').replace(/.* Sherry$/, 'Jerez');
 
 export const importXWines: Importer = (folder) => {
   const table = readTable(join(folder, 'XWines_Slim_1K_wines.csv'), [
@@ -43,7 +46,9 @@ export const importXWines: Importer = (folder) => {
         source,
         ref: `wine ${wine.WineID}`,
         name: wine.WineName,
-        ...(POMACE_BRANDY.test(wine.WineName) ? { category: 'spirits' } : { category: 'wine', style: wine.Type.split('/').at(-1) }),
+        ...(POMACE_BRANDY.test(wine.WineName)
+          ? { category: 'spirits' }
+          : { category: 'wine', style: wine.Type.split('/').at(-1) }),
         grapes: readGrapes(wine.Grapes),
         abv: Number(wine.ABV) || undefined,
         region: readRegion(wine.RegionName),

@@ -1,8 +1,9 @@
 import type { ProducerKind } from '../../../domain/catalogue/kinds';
-import { siteName } from '../clean/contact';
+import { ownHost } from '../clean/contact';
 import { unique } from '../collections';
 import { townKey } from '../places/gazetteer';
 import { kmBetween } from '../places/positionIndex';
+import { smallestAround } from '../regions/regionTree';
 import type { PlacedRow } from '../rows';
 import { partsOf, type NameParts } from './names';
 
@@ -10,13 +11,14 @@ export const SAME_DOOR_KM = 0.15;
 export const SAME_PREMISES_KM = 0.5;
 export const NEIGHBOURING_KM = 5;
 export const SAME_TOWN_KM = 30;
-const SAME_REGION_KM = 150;
+export const SAME_REGION_KM = 150;
 
 /** A row with what it is compared by. */
 export interface Candidate extends NameParts {
   row: PlacedRow;
   /** The cores of its name and aliases. */
   cores: string[];
+  /** Its host without hyphens or the ending, so that its .com and its .de do not differ. */
   site?: string;
 }
 
@@ -32,7 +34,7 @@ export const toCandidate = (row: PlacedRow): Candidate => ({
   ...partsOf(row.name),
   row,
   cores: unique([...spellingsOf(row), ...row.aliases].map((name) => partsOf(name).core)),
-  site: siteName(row.website),
+  site: ownHost(row.website)?.replace(/(\.(com?|org|net|ne|or))?\.[a-z0-9-]+$|-/g, ''),
 });
 
 export const kmApart = (a: PlacedRow, b: PlacedRow): number =>
@@ -96,19 +98,11 @@ export function couldBe(vague: Candidate, other: Candidate): boolean {
     return !a.town && !b.town && !!a.stateCode && a.home === b.home && vague.full === other.full;
   }
   if (differ(vague.site, other.site) && vague.full !== other.full) return false;
-  if (a.town && b.town && vague.full !== other.full) return false;
-  const around = a.home.level === 'area' ? a.home.centre : undefined;
-  return !around || !b.position || kmBetween(around, b.position) <= SAME_REGION_KM;
-}
-
-/** Rows that share one of these are one producer, however far apart they are. */
-export function proofsOf({ row, site, cores, words }: Candidate): string[] {
-  // A spreadsheet's key is only a name and a town, and there is more than one Springfield.
-const keys = row.source === 'csv' ? [] : [row.key];
-if (!site) return keys;
-  // A word of the name that is also in its web address is the brand. A town's name is not.
-  const brands = words.filter(
-    (word) => word.length >= 4 && site.includes(word) && !townKey(row.town ?? '').includes(word),
-  );
-  return [...keys, ...[...cores, ...brands].map((name) => `${row.country} ${site} ${name}`)];
+  if (a.town && b.town && vague.full !== other.full && b.source !== 'starter') return false;
+  if (a.stateCode || a.home.level === 'country' || !a.home.centre) return true;
+  const inOtherAreas =
+    a.home.level === 'area' &&
+    b.home.level === 'area' &&
+    smallestAround([a.home, b.home])?.level === 'country';
+  return !inOtherAreas && (!b.position || kmBetween(a.home.centre, b.position) <= SAME_REGION_KM);
 }

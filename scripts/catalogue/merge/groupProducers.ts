@@ -8,13 +8,13 @@ import {
   couldBe,
   isShortFormOf,
   NEIGHBOURING_KM,
-  proofsOf,
   SAME_DOOR_KM,
   SAME_TOWN_KM,
   toCandidate,
   type Candidate,
 } from './evidence';
 import { Groups } from './groups';
+import { proofsOf } from './proofs';
 
 /** Keeps thousands of rows with one name, or on one point, from being compared pair by pair. */
 const MOST_COMPARED = 50;
@@ -31,7 +31,9 @@ function joinShortForms(candidates: Candidate[], groups: Groups<Candidate>) {
   for (const one of located) {
     const famous = one.row.source === 'starter';
     if (one.row.approximate && !famous) continue;
-    const [km, matches] = famous ? [NEIGHBOURING_KM, beginsTheNameOf] : [SAME_DOOR_KM, isShortFormOf];
+    const [km, matches] = famous
+      ? [NEIGHBOURING_KM, beginsTheNameOf]
+      : [SAME_DOOR_KM, isShortFormOf];
     for (const other of nearest(one.row.position!, MOST_COMPARED, km)) {
       if (matches(one, other)) groups.join(one, other);
     }

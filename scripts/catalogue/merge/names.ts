@@ -13,7 +13,7 @@ const TRADE_WORDS = wordSet(`
   brouwerij bierbrouwerij birrificio cerveceria cervejaria pivovar browar bryggeri panimo
   distillery distilleries distilling distillers spirits whisky whiskey distillerie destillerie
   distilleria destileria destilaria brennerei palenica rum cognac calvados birra
-  meadery mead cidery cider cidrerie sidreria sake shuzo`);
+  cooperatiu vino vinuri fabrica meadery mead cidery cider cidrerie sidreria sake shuzo`);
 
 const SMALL_WORDS = wordSet(`
   the and et und y e de du des del della di da do d l la le les el il
@@ -21,7 +21,9 @@ const SMALL_WORDS = wordSet(`
   zrt kft`);
 
 /** Château Latour and Domaine Latour are different houses. */
-const TITLES = wordSet('chateau domaine cave cooperative cooperativa sociale winzergenossenschaft');
+const TITLES = wordSet(
+  'chateau domaine champagne cave cooperative cooperativa sociale winzergenossenschaft',
+);
 
 const JAPANESE_TRADE =
   /(株式|有限|合資|合名|合同)会社|(酒造[場店所部]?|醸造[場所元]?|蒸[留溜]所|ワイナリー)?(本店|商店)?$/g;
@@ -39,7 +41,8 @@ export interface NameParts {
 // Mühle is also written Muehle.
 const withoutUmlautE = (word: string) => word.replace(/([aou])e/g, '$1');
 
-const withoutDottedInitials = (name: string) => name.replace(/(?<=\b[A-Za-z])\.(?=[A-Za-z]\b)/g, '');
+const withoutDottedInitials = (name: string) =>
+  name.replace(/(?<=\b[A-Za-z])\.(?=[A-Za-z]\b)/g, '');
 
 export const partsOf = memoize((name: string): NameParts => {
   const all = matchWords(withoutDottedInitials(name));

@@ -17,7 +17,13 @@ function codesByName(languages: string[]): Map<string, string> {
 }
 
 const EVERYDAY_NAMES = Object.entries({
-  england: 'GB', scotland: 'GB', wales: 'GB', northernireland: 'GB', holland: 'NL', korea: 'KR', macedoniatheformeryugoslavrepublicof: 'MK',
+  england: 'GB',
+  scotland: 'GB',
+  wales: 'GB',
+  northernireland: 'GB',
+  holland: 'NL',
+  korea: 'KR',
+  macedoniatheformeryugoslavrepublicof: 'MK',
 });
 const inEnglish = lazy(() => new Map([...codesByName(['en']), ...EVERYDAY_NAMES]));
 const inAnyLanguage = lazy(() => codesByName(countries.getSupportedLanguages()));

@@ -42,7 +42,11 @@ const OTHER_NAMES: Record<string, Record<string, string[]> | undefined> = townNa
 const nameIndex = memoize((country: string) => ({
   full: groupBy(townsIn(country), ({ name }) => [matchKey(name)]),
   other: groupBy(townsIn(country), ({ name }) =>
-    (QUALIFIER.test(name) ? [name.replace(QUALIFIER, '')] : (OTHER_NAMES[country]?.[name] ?? [])).map(matchKey)),
+    (QUALIFIER.test(name)
+      ? [name.replace(QUALIFIER, '')]
+      : (OTHER_NAMES[country]?.[name] ?? [])
+    ).map(matchKey),
+  ),
 }));
 
 const positionIndex = memoize((country: string) =>

@@ -23,7 +23,6 @@ export const narrowestRegion = (rows: PlacedRow[]) =>
     .map(({ home }) => home)
     .reduce((best, home) => (best.level !== 'area' && liesWithin(home, best) ? home : best));
 
-
 /** The rows' keys, then one that holds the place too, for when another record shares them. */
 export function keysOf(rows: PlacedRow[]): string[] {
   const { key, address, position, home } = rows[0]!;

@@ -7,11 +7,15 @@ import type { Report } from '../report';
 import type { PlacedRow } from '../rows';
 import { firstKnown, provenance, type Draft } from './draft';
 
-export function draftDrinks(group: PlacedRow[], producer: Producer, report: Report): Draft<Drink>[] {
+export function draftDrinks(
+  group: PlacedRow[],
+  producer: Producer,
+  report: Report,
+): Draft<Drink>[] {
   const listed = group.flatMap((row) => row.drinks.map((drink) => ({ ...drink, row })));
   // "Anvil Pale Ale" and "Pale Ale" are one drink of Anvil Brewing.
   const brand = partsOf(producer.name).core;
-const withoutBrand = (key: string) => (key.startsWith(brand) ? key.slice(brand.length) : key);
+  const withoutBrand = (key: string) => (key.startsWith(brand) ? key.slice(brand.length) : key);
   const namesakes = groupBy(listed, ({ name }) => [withoutBrand(matchKey(name))]);
   return [...namesakes.values()].map((senior) => {
     const drinks = [...senior].sort((a, b) => byTrust(a.row, b.row));
@@ -37,4 +41,3 @@ const withoutBrand = (key: string) => (key.startsWith(brand) ? key.slice(brand.l
     };
   });
 }
-

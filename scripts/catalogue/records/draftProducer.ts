@@ -12,7 +12,9 @@ import { firstKnown, keysOf, narrowestRegion, provenance, type Draft } from './d
 const isBranch = ({ name, venueName = name }: PlacedRow) => Number(venueName !== name);
 
 const headOfficeFirst = (a: PlacedRow, b: PlacedRow) =>
-  byTrust(a, b) || isBranch(a) - isBranch(b) || partsOf(a.name).words.length - partsOf(b.name).words.length;
+  byTrust(a, b) ||
+  isBranch(a) - isBranch(b) ||
+  partsOf(a.name).words.length - partsOf(b.name).words.length;
 
 /** A chain listed only as "Anvil Carlsbad" and "Anvil Ocean Beach" is called "Anvil". */
 function nameOf({ name, town }: PlacedRow, rows: PlacedRow[]): string {
@@ -32,14 +34,19 @@ export function draftProducer(group: NonEmpty<PlacedRow>): Draft<Producer> {
   const rows = [...group].sort(headOfficeFirst);
   const lead = rows[0]!;
   const seat = rows.find(({ town }) => town) ?? lead;
-  const atSeat = rows.filter((row) => inSameTown(seat, row) || kmApart(seat, row) <= SAME_PREMISES_KM);
+  const atSeat = rows.filter(
+    (row) => inSameTown(seat, row) || kmApart(seat, row) <= SAME_PREMISES_KM,
+  );
   const name = nameOf(lead, rows);
   const kinds = kindsOf(rows);
   return {
     keys: keysOf(group),
     record: {
       name,
-      aliases: otherNames(name, rows.flatMap((row) => [row.name, ...row.aliases])),
+      aliases: otherNames(
+        name,
+        rows.flatMap((row) => [row.name, ...row.aliases]),
+      ),
       country: lead.country,
       kind: kinds.find((kind) => kinds.length > 1 && nameSaysKind(name, kind)) ?? kinds[0]!,
       categories: unique([

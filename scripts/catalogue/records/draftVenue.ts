@@ -41,4 +41,3 @@ export function draftVenue(group: NonEmpty<PlacedRow>, producer: Producer): Draf
     },
   };
 }
-

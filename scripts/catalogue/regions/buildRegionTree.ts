@@ -15,7 +15,8 @@ function nodeFor(row: RegionRow, tree: RegionTree): RegionNode {
   // An appellation that bears a state's name, such as Sicilia, is that state.
   const asState = row.wholeState ? [row.state] : source === 'eu-wine-pdo' ? names : [];
   const [stateCode] = mapDefined(asState, (name) => stateCodeOf(country, name));
-  const known = mapDefined(names, (name) => tree.find(country, name)).find((node) => node.names[0] === row.name || node.rows.every((other) => other.source !== source),
+  const known = mapDefined(names, (name) => tree.find(country, name)).find(
+    (node) => node.names[0] === row.name || node.rows.every((other) => other.source !== source),
   );
   if (known && !row.wholeState) return known;
   return stateCode ? tree.state(country, stateCode) : tree.newArea(country, row.name);

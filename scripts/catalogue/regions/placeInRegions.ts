@@ -41,7 +41,9 @@ function addNamedRegions(rows: CleanRow[], tree: RegionTree): void {
     ] = group;
     const centre = middleOf(mapDefined(group, ({ row }) => row.position));
     const area = tree.newArea(country, name);
-    area.parent = regionItIsNamedAfter(tree, country, name) ?? smallestAround(group.map(({ row }) => tree.state(country, row.stateCode)));
+    area.parent =
+      regionItIsNamedAfter(tree, country, name) ??
+      smallestAround(group.map(({ row }) => tree.state(country, row.stateCode)));
     tree.describe(area, { source, ref, key: name, name, country, centre, updatedAt });
   }
 }
