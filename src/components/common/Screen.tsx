@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../theme';
@@ -10,9 +10,10 @@ interface Props extends HeaderProps {
   layout?: 'padded' | 'flush' | 'fixed';
   /** Pinned below the content, and above the keyboard. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
 }
 
-export function Screen({ children, layout = 'padded', footer, ...header }: Props) {
+export function Screen({ children, layout = 'padded', footer, scrollRef, ...header }: Props) {
   const insets = useSafeAreaInsets();
   return (
     // Under a tab's first screen, the tab bar keeps clear of the home bar.
@@ -28,6 +29,7 @@ export function Screen({ children, layout = 'padded', footer, ...header }: Props
           <View style={styles.fill}>{children}</View>
         ) : (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, layout === 'padded' && styles.padded]}
           >
