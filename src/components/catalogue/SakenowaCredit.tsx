@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { mayBeFromSakenowa } from '../../../domain/catalogue/pages/provenance';
+import { sourceById } from '../../../domain/catalogue/sources';
+import type { Summary } from '../../../domain/catalogue/tables';
+import { useContactActions } from '../../hooks/catalogue/useContactActions';
+import { Text, Touchable } from '../common';
+
+interface Props {
+  shown: readonly Summary[];
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The credit and link that Sakenowa's terms ask for, if any of the records may be theirs. */
+export function SakenowaCredit({ shown, style }: Props) {
+  const { t } = useTranslation();
+  const { open } = useContactActions();
+  if (!shown.some(mayBeFromSakenowa)) return null;
+
+  const credit = t('catalogue.source.sakenowa');
+  return (
+    <Touchable
+      role="link"
+      label={credit}
+      onPress={() => open(sourceById('sakenowa')!.url!)}
+      style={[styles.link, style]}
+    >
+      <Text variant="secondary" color="accent">
+        {credit}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ link: { justifyContent: 'center' } });
