@@ -1,21 +1,6 @@
 import { parseArgs } from 'node:util';
-import { DEMO_PROJECT } from '../../../domain/emulators';
-import { DEV_OFFSET, emulatorEnv, isListening, portsAt } from '../../stack/ports';
+import { aimAt } from '../../stack/aimAt';
 import { readEditionFolder } from '../folder';
-
-async function aimAt(project: string | undefined): Promise<void> {
-  if (project) {
-    delete process.env.FIRESTORE_EMULATOR_HOST;
-    process.env.GCLOUD_PROJECT = project;
-  } else if (process.env.FIRESTORE_EMULATOR_HOST) {
-    process.env.GCLOUD_PROJECT ??= DEMO_PROJECT;
-    process.env.METADATA_SERVER_DETECTION = 'none';
-  } else if (await isListening(portsAt(DEV_OFFSET).firestore)) {
-    Object.assign(process.env, emulatorEnv(DEV_OFFSET));
-  } else {
-    throw new Error('The emulator is not running. Start it with npm run dev, or name a --project.');
-  }
-}
 
 export async function run(args: string[]): Promise<void> {
   const { values } = parseArgs({
