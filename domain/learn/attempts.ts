@@ -44,7 +44,8 @@ export interface Play {
   marks: Mark[];
   score: number;
   finished: boolean;
-  endsAt: number | null;
+  /** Of a timed quiz. A length of time, since the phone's clock may be wrong. */
+  msLeft: number | null;
 }
 
 /** The reply to an answer. It has no mark if the attempt was already over. */
@@ -80,5 +81,20 @@ export function withAnswer(attempt: Attempt, answer: GivenAnswer, now: number): 
     answers,
     score: attempt.score + (answer.correct && !late ? 1 : 0),
     finishedAt: late || answers.length === attempt.questionIds.length ? now : null,
+  };
+}
+
+/** Takes in the server's reply about a question. A reply that comes twice counts once. */
+export function withMarked(
+  play: Play,
+  { mark, score, finished }: Marked,
+  questionId?: string,
+): Play {
+  const isNews = mark !== null && play.questions[play.marks.length]?.id === questionId;
+  return {
+    ...play,
+    marks: isNews ? [...play.marks, mark] : play.marks,
+    score: Math.max(play.score, score),
+    finished: play.finished || finished,
   };
 }

@@ -25,8 +25,6 @@ export interface Player {
 
 export interface Reveal extends Solution {
   question: Asked;
-  /** How many players chose each option. */
-  counts: number[];
 }
 
 /** `rooms/{id}`. During play it is written once a question, when that question is marked. */
@@ -101,13 +99,10 @@ export function afterRound(
     const gained = answer?.chosen === question.correctIndex ? pointsAt(answer.at, round) : 0;
     return [id, { name, score: score + gained, gained }] as const;
   });
-  const counts = question.wording.en.options.map(
-    (_, option) => answers.filter(({ chosen }) => chosen === option).length,
-  );
   const next: Room = {
     ...room,
     currentIndex: room.currentIndex + 1,
-    reveal: { question: round.question, ...solutionOf(question), counts },
+    reveal: { question: round.question, ...solutionOf(question) },
     players: Object.fromEntries(players),
     expiresAt: now + ROOM_IDLE_LIMIT,
   };

@@ -12,7 +12,7 @@ import { userRef } from '../shared/users';
 
 export interface StoredQuestion extends Question {
   version: typeof LEARN_FORMAT;
-  /** Its id in `content/questions`. That often names the answer, so `id` is a digest of it. */
+  /** Its id in `content/questions`. That can hint at the answer, so `id` is a digest of it. */
   slug: string;
   /** Of its content when published. Null once it has left the content files. */
   hash: string | null;

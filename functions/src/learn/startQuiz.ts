@@ -115,6 +115,6 @@ export async function startQuiz(source: QuizSource, context: CallContext): Promi
     }),
     score,
     finished: finishedAt !== null,
-    endsAt,
+    msLeft: endsAt === null ? null : Math.max(0, endsAt - context.now),
   };
 }

@@ -1,0 +1,11 @@
+import { NO_PROGRESS, type Progress } from '../../../domain/learn/progress';
+import { watchProgress } from '../../api/learn';
+import { useOwn } from './useOwn';
+
+/** Undefined until the server has been heard from. */
+export function useProgress(): Progress | undefined {
+  const progress = useOwn(watchProgress);
+  return progress.status === 'ready' ? (progress.value ?? NO_PROGRESS) : undefined;
+}
+
+export const useQuizzesFinished = () => useProgress()?.finished;
