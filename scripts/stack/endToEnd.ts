@@ -10,12 +10,11 @@ export async function runEndToEnd(args: string[]): Promise<void> {
   findBrowser();
   const { TEST_CATALOGUE } = process.env;
   await Promise.all([
-    TEST_CATALOGUE ??
-      buildCatalogue(BUILT_CATALOGUE, ['--csv', 'e2e/fixtures/venues.csv']).catch(console.error),
+    TEST_CATALOGUE ?? buildCatalogue(BUILT_CATALOGUE, ['--csv', 'e2e/fixtures/venues.csv']),
     runProgram('vite', ['build', 'web'], { PORT_OFFSET: String(TEST_OFFSET) }),
   ]);
   await withTestEmulators(async () => {
-    await seedContent(TEST_CATALOGUE ?? BUILT_CATALOGUE).catch(console.error);
+    await seedContent(TEST_CATALOGUE ?? BUILT_CATALOGUE);
     await runProgram('playwright', ['test', ...args]);
   });
 }

@@ -4,6 +4,9 @@ import { SECOND } from '../../domain/time';
 import { rethrowTranslated } from './errors';
 import { functions } from './firebase';
 
+/** For a call that works through everything an account holds. */
+export const LONG_CALL = 120 * SECOND;
+
 /** Makes a server call. A "no", or no connection, rejects with a `Refusal`. */
 export async function call<Name extends CallName>(
   name: Name,

@@ -8,7 +8,7 @@ import { useStored } from '../hooks/common/useStored';
 import { reportError } from '../platform/crashReports';
 import { signOutOfGoogle } from '../platform/googleSignIn';
 import { storedMember, type Member } from '../storage/account';
-import { deviceStore } from '../storage/stores';
+import { deviceStore, userStore } from '../storage/stores';
 import { requiredContext } from './requiredContext';
 
 type SessionState =
@@ -18,9 +18,13 @@ type SessionState =
   | { status: 'needsAccount'; signIn: SignIn }
   | { status: 'member'; member: Member };
 
-const [Context, useSession] = requiredContext<SessionState & { signOut(): Promise<void> }>(
-  'Session',
-);
+interface SessionActions {
+  /** What the account keeps on this phone stays, for its next sign-in. */
+  signOut(): Promise<void>;
+  eraseFromPhone(uid: string): Promise<void>;
+}
+
+const [Context, useSession] = requiredContext<SessionState & SessionActions>('Session');
 export { useSession };
 
 export function SessionProvider({ children }: { children: ReactNode }) {
@@ -75,6 +79,17 @@ export function SessionProvider({ children }: { children: ReactNode }) {
     ]);
   }, [remember]);
 
+  const eraseFromPhone = useCallback(
+    (id: string) => signOut().then(() => userStore(id).clear()),
+    [signOut],
+  );
+
+  // An account that this phone knew and the server no longer has was deleted, here or elsewhere.
+  const deletedUid = hasNoAccount && remembered?.uid === uid ? uid : undefined;
+  useEffect(() => {
+    if (deletedUid) eraseFromPhone(deletedUid).catch(reportError);
+  }, [deletedUid, eraseFromPhone]);
+
   const session = useMemo(() => {
     function describe(): SessionState {
       if (!loaded) return { status: 'starting' };
@@ -86,8 +101,18 @@ export function SessionProvider({ children }: { children: ReactNode }) {
         ? { status: 'needsAccount', signIn }
         : { status: 'checking', progress: accountWatch };
     }
-    return { ...describe(), signOut };
-  }, [accountWatch, firebase, hasNoAccount, loaded, remembered, signIn, signOut, uid]);
+    return { ...describe(), signOut, eraseFromPhone };
+  }, [
+    accountWatch,
+    eraseFromPhone,
+    firebase,
+    hasNoAccount,
+    loaded,
+    remembered,
+    signIn,
+    signOut,
+    uid,
+  ]);
 
   return <Context value={session}>{children}</Context>;
 }

@@ -27,6 +27,8 @@ function makeFormat(language: string) {
     dateTime: lazily<number>(
       () => new Intl.DateTimeFormat(locale, { ...day, hour: 'numeric', minute: '2-digit' }),
     ),
+    money: (amount: number, currency: string) =>
+      new Intl.NumberFormat(locale, { style: 'currency', currency }).format(amount),
     country: (code: string): string => i18next.getResource(language, 'countries', code) ?? code,
   };
 }

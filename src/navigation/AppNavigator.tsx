@@ -5,6 +5,7 @@ import { useLinkCapture } from '../hooks/friends/useWaitingLinks';
 import { CheckingAccountScreen } from '../screens/account/CheckingAccountScreen';
 import { MemberNavigator } from './MemberNavigator';
 import { OnboardingNavigator } from './OnboardingNavigator';
+import { SuspendedNavigator } from './SuspendedNavigator';
 
 /** The sign-in state selects the routes. */
 export function AppNavigator() {
@@ -12,6 +13,7 @@ export function AppNavigator() {
   useLinkCapture();
   if (session.status === 'starting') return null;
   if (session.status !== 'member') return <VisitorNavigator />;
+  if (session.member.account.suspended) return <SuspendedNavigator member={session.member} />;
   return (
     <MemberProviders member={session.member}>
       <MemberNavigator />

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { TabBar, type TabLook } from '../components/common/TabBar';
 import { useFriends } from '../context/FriendsContext';
+import { useRenewals } from '../hooks/subscription/useRenewals';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { DiscoverScreen } from '../screens/catalogue/DiscoverScreen';
 import { FriendsScreen } from '../screens/friends/FriendsScreen';
@@ -13,6 +14,7 @@ import type { TabParams } from './types';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs() {
+  useRenewals();
   const { t } = useTranslation();
   const { waiting } = useFriends();
   const tabs: TabLook<keyof TabParams>[] = [

@@ -1,0 +1,15 @@
+import { utcDate } from '../../../domain/time';
+import { call, LONG_CALL } from '../../api/call';
+import { shareFile } from '../../platform/share';
+import { useAction } from '../common/useAction';
+
+export function useExport() {
+  return useAction(async () => {
+    const { json } = await call('exportMyData', {}, LONG_CALL);
+    await shareFile({
+      text: json,
+      fileName: `wine-beer-guide-${utcDate(Date.now())}.json`,
+      mimeType: 'application/json',
+    });
+  });
+}
