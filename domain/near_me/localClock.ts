@@ -63,9 +63,8 @@ function minutesAheadOfUtc(at: number, timeZone: string): number {
   return hoursBehind ? -60 * Number(hoursBehind) : tzOffset(timeZone, new Date(at));
 }
 
-/** The day on the phone's own calendar, in days since 1970. */
-export const dayOnPhone = (at: number) =>
-  Math.floor((at - new Date(at).getTimezoneOffset() * millisecondsInMinute) / millisecondsInDay);
+export const clockOnPhone = (at: number) =>
+  clockAtWallMinutes(Math.floor(at / millisecondsInMinute - new Date(at).getTimezoneOffset()));
 
 export function clockAt(at: number, timeZone: string): LocalClock | undefined {
   const offset = minutesAheadOfUtc(at, timeZone);

@@ -10,10 +10,17 @@ import {
 
 export type OpenState = 'open' | 'closed' | 'unknown';
 
+export interface Opening {
+  /** Days since 1970, on the venue's calendar. */
+  day: number;
+  daysAhead: number;
+  time: string;
+}
+
 export type OpenStatus =
   /** `until` is absent when the venue stays open for more than a day. */
   | { kind: 'open'; until?: string; closesSoon: boolean }
-  | { kind: 'closed' | 'appointment'; opens?: LocalClock }
+  | { kind: 'closed' | 'appointment'; opens?: Opening }
   | { kind: 'openEnd'; from: string }
   /** The hours are free text, or the phone cannot read the venue's zone. */
   | { kind: 'unknown' }
@@ -75,7 +82,7 @@ function closingTime(hours: Hours, now: LocalClock): number | undefined {
   return undefined;
 }
 
-function nextOpening(hours: Hours, now: LocalClock): LocalClock | undefined {
+function nextOpening(hours: Hours, now: LocalClock): Opening | undefined {
   const spans = hours.spans.filter((span) => !span.unsure || span.unsure === 'openEnd');
   for (let ahead = 0; ahead <= DAYS_SEARCHED && spans.length > 0; ahead++) {
     const day = localDay(now.today.number + ahead);
@@ -84,7 +91,7 @@ function nextOpening(hours: Hours, now: LocalClock): LocalClock | undefined {
       .filter((span) => startsOn(span, day) && (ahead > 0 || span.open > now.time))
       .map((span) => span.open)
       .sort();
-    if (first) return clockAtWallMinutes(wallMinutes(day, first));
+    if (first) return { day: day.number, daysAhead: ahead, time: first };
   }
   return undefined;
 }

@@ -8,7 +8,7 @@ function localeOf(language: string): string {
 }
 
 /** Making an Intl formatter is slow on a phone, so each is made once, when first used. */
-function lazily<Value>(make: () => { format(value: Value): string }) {
+export function lazily<Value>(make: () => { format(value: Value): string }) {
   let formatter: ReturnType<typeof make> | undefined;
   return (value: Value) => (formatter ??= make()).format(value);
 }
@@ -19,6 +19,9 @@ function makeFormat(language: string) {
   return {
     locale,
     number: lazily<number>(() => new Intl.NumberFormat(locale, { maximumFractionDigits: 1 })),
+    tenths: lazily<number>(
+      () => new Intl.NumberFormat(locale, { minimumFractionDigits: 1, maximumFractionDigits: 1 }),
+    ),
     /** Takes a fraction: 0.125 is 12.5%. */
     percent: lazily<number>(
       () => new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: 1 }),

@@ -18,7 +18,7 @@ const boxAround = ({ x, y }: { x: number; y: number }, width: number, height: nu
   L.bounds([x - width / 2, y - height / 2], [x + width / 2, y + height / 2]);
 
 function labelIcon(name: string, width: number, drop: number) {
-  const html = Object.assign(document.createElement('div'), { textContent: name, ariaHidden: true });
+  const html = Object.assign(document.createElement('div'), { textContent: name, ariaHidden: 'true' });
   Object.assign(html.style, {
     font: FONT,
     color: mapColors.label,

@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+import {
+  FIRST_CHOICES,
+  withoutPastVisit,
+  type Choices,
+  type Filters,
+} from '../../../domain/near_me/choices';
+import { clockOnPhone } from '../../../domain/near_me/localClock';
+import { useAccount } from '../../context/AccountContext';
+import { storedChoices } from '../../storage/nearMe';
+import { userStore } from '../../storage/stores';
+import { useStored } from '../common/useStored';
+
+/** The view, radius, filters and last region, remembered for each account. */
+export function useChoices(now: number) {
+  const [stored, store, loaded] = useStored(
+    userStore(useAccount().uid),
+    storedChoices,
+    FIRST_CHOICES,
+  );
+  const today = clockOnPhone(now).today.number;
+  return {
+    loaded,
+    today,
+    choices: useMemo(() => withoutPastVisit(stored, today), [stored, today]),
+    choose: (changes: Partial<Choices>) => store((before) => ({ ...before, ...changes })),
+    filter: (changes: Partial<Filters>) =>
+      store((before) => ({ ...before, filters: { ...before.filters, ...changes } })),
+  };
+}
