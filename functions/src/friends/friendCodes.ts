@@ -11,7 +11,7 @@ import { befriend } from './friendships';
 import { friendshipRef } from './refs';
 
 /** To someone its owner has blocked, a code is no different from one that was never issued. */
-async function findOwner(code: string, uid: string) {
+export async function findOwner(code: string, uid: string) {
   const id = await lookUpCode('friend', code);
   if (!id) throw new Refusal('friends.errors.unknownCode');
   if (id === uid) throw new Refusal('friends.errors.ownCode');
