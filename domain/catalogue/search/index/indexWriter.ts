@@ -20,7 +20,13 @@ export const entryOf = (summary: Summary, record: AnyRecord): Entry => ({
 });
 
 const namesOf = ({ name, aliases = [] }: Entry) => [name, ...aliases];
-const termsOf = (word: string) => (isUnspaced(word) ? pairsOf(word) : word);
+
+/** Pairs run on over a space between unspaced words, since people leave it out. */
+function termsOf(word: string, at: number, name: string[]): string | string[] {
+  if (!isUnspaced(word)) return word;
+  const next = name[at + 1] ?? '';
+  return pairsOf(isUnspaced(next) ? word + next[0] : word).slice(0, word.length);
+}
 
 function valueAt<Value>(map: Map<string, Value[]>, key: string): Value[] {
   let value = map.get(key);

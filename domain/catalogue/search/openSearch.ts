@@ -1,0 +1,90 @@
+import { RECORD_TYPES, type Category, type RecordType } from '../kinds';
+import type { CatalogueTables } from '../tables';
+import { createBrowser } from './browse';
+import { countDocs, inAny, passing, setOfDocs, without, type Selection } from './index/docSets';
+import { isRegionKey, KEY, regionOfKey } from './index/layout';
+import { openIndex } from './index/openIndex';
+import { createMatcher } from './query/findMatches';
+import { hitsOf, type Hits } from './query/hits';
+import { isAllUnderstood, type Match } from './query/match';
+import { readQuery, type Word } from './query/readQuery';
+import { once, recentValues } from './remember';
+
+export interface Filters {
+  category?: Category;
+  /** The region and everything below it. */
+  regionId?: string;
+}
+
+export interface Results extends Record<RecordType, Hits> {
+  /** Nothing matched as typed, so whatever is listed comes from a correction. */
+  onlyClose(): boolean;
+}
+
+function createSearch(tables: CatalogueTables) {
+  const index = openIndex(tables);
+  const findMatches = createMatcher(index);
+  const knownScope = recentValues<Selection>(1);
+
+  function scopeOf({ category, regionId }: Filters): Selection {
+    const regionKey = index.regionKeyOf(regionId);
+    if (regionId && !regionKey) return inAny(index.everything, []);
+    const keys = [regionKey, category && KEY.category(category)].flatMap((key) => key ?? []);
+    return knownScope(keys.join(), () =>
+      passing(
+        index.everything,
+        keys.map((key) => index.withKeys([key])),
+      ),
+    );
+  }
+
+  /** The regions that the query names come first, and a country before what lies in it. */
+  function regionMatches(words: Word[], matches: Match[], { regionId }: Filters): Match[] {
+    const within = index.regionKeyOf(regionId) ?? '';
+    const keys = isAllUnderstood(words) ? words.flatMap((word) => word.keys) : [];
+    const docs = keys
+      .filter((key) => isRegionKey(key) && key.startsWith(within))
+      .map(regionOfKey)
+      .map((region) =>
+        typeof region === 'string' ? region : tables.summaryAt('region', region).id,
+      )
+      .flatMap((id) => index.docOf({ type: 'region', id }) ?? []);
+    const named = setOfDocs(docs, index.everything.bits.length);
+    const wider = [KEY.countries, KEY.featured].map((key) => [index.withKeys([key])]);
+    return [
+      { docs: inAny(index.everything, docs.length > 0 ? [named] : []), ranking: () => wider },
+      ...matches.map((found) => ({
+        docs: docs.length > 0 ? without(found.docs, named) : found.docs,
+        ranking: () => found.ranking().concat(wider),
+      })),
+    ];
+  }
+
+  /** With no text, lists in name order all that the filters let through. */
+  function find(text: string, filters: Filters = {}): Results {
+    const words = readQuery(index, text);
+    const matches = words.length > 0 || !text.trim() ? findMatches(words, scopeOf(filters)) : [];
+    const regions = once(() => hitsOf(index, 'region', regionMatches(words, matches, filters)));
+    return {
+      producer: hitsOf(index, 'producer', matches),
+      drink: hitsOf(index, 'drink', matches),
+      venue: hitsOf(index, 'venue', matches),
+      region: { count: () => regions().count(), top: (limit) => regions().top(limit) },
+      onlyClose: () =>
+        matches.length > 1 &&
+        RECORD_TYPES.every((type) => countDocs(matches[0]!.docs, index.current[type](), 1) === 0),
+    };
+  }
+
+  return { find, ...createBrowser(index) };
+}
+
+export type Search = ReturnType<typeof createSearch>;
+
+const opened = new WeakMap<CatalogueTables, Search>();
+
+/** The search of these tables, opened once however many screens ask. */
+export function openSearch(tables: CatalogueTables): Search {
+  if (!opened.has(tables)) opened.set(tables, createSearch(tables));
+  return opened.get(tables)!;
+}
