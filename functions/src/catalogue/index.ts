@@ -1,3 +1,4 @@
 import type { Feature } from '../shared/feature';
+import { foldEdits } from './foldEdits';
 
-export const catalogue: Feature = { handlers: {} };
+export const catalogue: Feature = { handlers: {}, sweep: foldEdits };
