@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import type { Summary } from '../../../../domain/catalogue/tables';
+import { Button, Section } from '../../common';
+import { RecordRows } from './RecordRows';
+
+interface Props {
+  title: string;
+  records: Summary[];
+  /** Where the records are only the first of a longer list. */
+  onSeeAll?: () => unknown;
+}
+
+export function RecordSection({ title, records, onSeeAll }: Props) {
+  const { t } = useTranslation();
+  if (records.length === 0) return null;
+  const seeAll = t('catalogue.page.seeAll');
+  return (
+    <Section
+      title={title}
+      action={
+        onSeeAll && (
+          <Button compact variant="text" label={seeAll} spokenLabel={`${seeAll}, ${title}`} onPress={onSeeAll} />
+        )
+      }
+    >
+      <RecordRows records={records} />
+    </Section>
+  );
+}

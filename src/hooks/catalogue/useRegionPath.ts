@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+import { regionsAround } from '../../../domain/catalogue/pages/regionsAround';
+import { isCountry } from '../../../domain/catalogue/search/index/layout';
+import type { Summary } from '../../../domain/catalogue/tables';
+import { useCatalogue } from '../../context/CatalogueContext';
+import { useRecordLabels } from './useRecordLabels';
+
+const listed = (names: (string | undefined)[]) => [...new Set(names.filter(Boolean))].join(' · ');
+
+/** Where a record is: `path` names every region around it, and `place` is the short form. */
+export function useRegionPath(summary: Summary) {
+  const { tables } = useCatalogue();
+  const { country } = useRecordLabels()(summary);
+  const regions = useMemo(() => (tables ? regionsAround(tables, summary) : []), [tables, summary]);
+  const names = regions.filter((region) => !isCountry(region)).map(({ name }) => name);
+  return {
+    region: regions[0],
+    path: listed([...names, country]),
+    place: listed([summary.town, names[0], country]),
+  };
+}
