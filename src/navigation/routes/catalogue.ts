@@ -1,3 +1,9 @@
+import { CatalogueDownloadScreen } from '../../screens/catalogue/CatalogueDownloadScreen';
+import { DataCreditsScreen } from '../../screens/catalogue/DataCreditsScreen';
+import { DrinkScreen } from '../../screens/catalogue/DrinkScreen';
+import { ProducerScreen } from '../../screens/catalogue/ProducerScreen';
+import { RegionScreen } from '../../screens/catalogue/RegionScreen';
+import { VenueScreen } from '../../screens/catalogue/VenueScreen';
 import type { Screens } from '../types';
 
 export type CatalogueParams = {
@@ -9,4 +15,11 @@ export type CatalogueParams = {
   DataCredits: undefined;
 };
 
-export const catalogueScreens: Screens<CatalogueParams> = {};
+export const catalogueScreens: Screens<CatalogueParams> = {
+  Producer: ProducerScreen,
+  Drink: DrinkScreen,
+  Venue: VenueScreen,
+  Region: RegionScreen,
+  CatalogueDownload: CatalogueDownloadScreen,
+  DataCredits: DataCreditsScreen,
+};

@@ -1,10 +1,9 @@
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import type { CatalogueTables, Summary } from '../../../../domain/catalogue/tables';
 import { venuePlace } from '../../../../domain/near_me/openPlaces';
 import { VenueHours } from '../../near_me/VenueHours';
 import { VenueMap } from '../../near_me/VenueMap';
 import { VenueStatus } from '../../near_me/VenueStatus';
-import type { ReactNode } from 'react';
 
 interface Props {
   tables: CatalogueTables;
