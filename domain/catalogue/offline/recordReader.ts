@@ -1,7 +1,6 @@
 import type { RecordType } from '../kinds';
 import { recordsOf } from '../packs/catalogues';
 import { readerOf } from '../packs/manifest';
-import { readSummaries } from '../packs/readSummaries';
 import { openRecords } from '../packs/recordPacks';
 import { recordIdSchema, recordSchemas, type RecordOf } from '../records';
 import type { HeldCatalogue } from './heldCatalogue';
@@ -19,9 +18,9 @@ export async function findRecord<Type extends RecordType>(
   async function fromPack(obtain: (hash: string) => Promise<string | undefined>) {
     if (!held) return undefined;
     const files = { ...held.core.files };
-    const ordinal = readSummaries(readerOf(files)).ordinalOf(type, id);
+    const { ordinalOf, packHolding, recordAt } = openRecords(readerOf(files));
+    const ordinal = ordinalOf(type, id);
     if (ordinal === undefined) return undefined;
-    const { packHolding, recordAt } = openRecords(readerOf(files));
     const name = packHolding(type, ordinal);
     const text = await obtain(held.core.manifest.packs.find((pack) => pack.name === name)!.hash);
     if (text === undefined) return undefined;

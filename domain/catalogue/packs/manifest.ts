@@ -3,7 +3,7 @@ import type { PackFiles } from '../tables';
 import type { ReadPack } from './rowTable';
 
 /** Raise it whenever a reader of the old packs, indexes included, would misread the new. */
-export const PACK_FORMAT = 1;
+export const PACK_FORMAT = 2;
 
 /** Holds `head`, and each pack and manifest as `{text, createdAt}` under its hash. */
 export const PACKS_COLLECTION = 'cataloguePacks';

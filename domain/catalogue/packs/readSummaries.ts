@@ -1,6 +1,7 @@
 import { CATEGORIES, PRODUCER_KINDS, type RecordType } from '../kinds';
 import type { OwnedType, Summary } from '../tables';
-import { fromDigits, readRow, totalRows, type ReadPack, type Row } from './rowTable';
+import { perType } from './catalogues';
+import { fromDigits, openRows, type ReadPack, type Row } from './rowTable';
 import {
   bucketOf,
   idTable,
@@ -15,13 +16,21 @@ import {
 
 const categoriesIn = (cell = '') => cell.split('').map((index) => CATEGORIES[Number(index)]!);
 
+function openSummaryTables(readPack: ReadPack) {
+  const { rows, buckets, styles }: SummaryDirectory = JSON.parse(readPack(SUMMARY_DIRECTORY));
+  return {
+    rows: perType((type) => openRows(readPack, summaryTable(type), rows[type])),
+    buckets: perType((type) => openRows(readPack, idTable(type), buckets[type])),
+    styles: openRows(readPack, STYLE_TABLE, styles),
+  };
+}
+
 /** The summaries exactly as packed. Nothing is read until it is asked for. */
 export function readSummaries(readPack: ReadPack) {
-  let parsed: SummaryDirectory | undefined;
-  const directory = (): SummaryDirectory => (parsed ??= JSON.parse(readPack(SUMMARY_DIRECTORY)));
-  const count = (type: RecordType) => totalRows(directory().rows[type]);
-  const rowAt = (type: RecordType, ordinal: number) =>
-    readRow(readPack, summaryTable(type), directory().rows[type], ordinal);
+  let opened: ReturnType<typeof openSummaryTables> | undefined;
+  const tables = () => (opened ??= openSummaryTables(readPack));
+  const count = (type: RecordType) => tables().rows[type].count;
+  const rowAt = (type: RecordType, ordinal: number) => tables().rows[type].rowAt(ordinal);
 
   const regions = new Map<string, { id: string; country?: string }>();
   function regionIn(cell: string) {
@@ -77,7 +86,7 @@ export function readSummaries(readPack: ReadPack) {
   }
 
   const styleIn = (cell?: string) =>
-    cell ? readRow(readPack, STYLE_TABLE, directory().styles, fromDigits(cell))[0] : undefined;
+    cell ? tables().styles.rowAt(fromDigits(cell))[0] : undefined;
 
   function regionFrom(row: Row): Summary {
     const { 0: id = '', 1: name = '', 2: parent, 3: country = '', 4: category, 5: retired } = row;
@@ -106,9 +115,13 @@ export function readSummaries(readPack: ReadPack) {
   }
 
   function ordinalOf(type: RecordType, id: string): number | undefined {
-    const buckets = directory().buckets[type];
-    const bucket = readRow(readPack, idTable(type), buckets, bucketOf(id, totalRows(buckets)));
-    return readOrdinals(bucket[0]!, count(type)).find((ordinal) => idAt(type, ordinal) === id);
+    const buckets = tables().buckets[type];
+    const bucket = buckets.rowAt(bucketOf(id, buckets.count));
+    const hasId = (ordinal: number) => idAt(type, ordinal) === id;
+    const listed = readOrdinals(bucket[0]!, count(type)).find(hasId);
+    if (listed !== undefined || type === 'producer' || type === 'region') return listed;
+    const producer = ordinalOf('producer', id);
+    return producer === undefined ? undefined : ownedOrdinals(type, producer).find(hasId);
   }
 
   function ownedOrdinals(type: OwnedType, producerOrdinal: number): number[] {

@@ -5,8 +5,7 @@ import { catalogueFrom, perType, recordsOf, type AnyRecord } from './catalogues'
 import { readSummaries } from './readSummaries';
 import {
   fromDigits,
-  locateRow,
-  readRow,
+  openRows,
   toDigits,
   writeRows,
   type ReadPack,
@@ -83,25 +82,25 @@ export function writeRecords(ordered: Catalogue): PackFiles {
 /** Reads whole records as packed. `readPack` must also give the core packs. */
 export function openRecords(readPack: ReadPack) {
   const layouts: Record<RecordType, Layout> = JSON.parse(readPack(RECORD_DIRECTORY));
-  const { summaryAt, count } = readSummaries(readPack);
+  const tables = perType((type) => openRows(readPack, recordTable(type), layouts[type].rows));
+  const { summaryAt, count, ordinalOf } = readSummaries(readPack);
 
   function recordAt<T extends RecordType>(type: T, ordinal: number): RecordOf[T] {
-    const { rows, columns, common } = layouts[type];
+    const { columns, common } = layouts[type];
     const record = Object.fromEntries(
       Object.entries(fieldsInSummary(summaryAt(type, ordinal))).filter(
         ([, value]) => value !== undefined,
       ),
     );
-    readRow(readPack, recordTable(type), rows, ordinal).forEach((cell, column) => {
+    tables[type].rowAt(ordinal).forEach((cell, column) => {
       if (cell) record[columns[column]!] = valueIn(cell, common);
     });
     return record as RecordOf[T];
   }
 
-  const packHolding = (type: RecordType, ordinal: number) =>
-    locateRow(recordTable(type), layouts[type].rows, ordinal).pack;
+  const packHolding = (type: RecordType, ordinal: number) => tables[type].packHolding(ordinal);
 
-  return { count, recordAt, packHolding };
+  return { count, ordinalOf, recordAt, packHolding };
 }
 
 /** Every record, in name order. For the server and scripts: a phone reads one at a time. */

@@ -20,7 +20,7 @@ export const NO_TOWN = ' ';
 
 export interface SummaryDirectory {
   rows: Record<RecordType, RowCounts>;
-  /** Hash tables from id to ordinal: each row lists the ordinals in one bucket. */
+  /** Hash tables from id to ordinal, a bucket a row. A record with its producer's id is in none. */
   buckets: Record<RecordType, RowCounts>;
   styles: RowCounts;
 }

@@ -35,10 +35,15 @@ function listsByProducer(records: (Drink | Venue)[]) {
   return (producerId: string) => writeOrdinals(lists.get(producerId) ?? [], records.length);
 }
 
+const hasOwnId = (record: AnyRecord) =>
+  !('producerId' in record && record.producerId === record.id);
+
 function bucketRows(records: AnyRecord[]): Row[] {
-  const length = Math.floor(records.length / IDS_PER_BUCKET) + 1;
+  const length = Math.floor(records.filter(hasOwnId).length / IDS_PER_BUCKET) + 1;
   const buckets = Array.from({ length }, (): number[] => []);
-  records.forEach(({ id }, ordinal) => buckets[bucketOf(id, length)]!.push(ordinal));
+  records.forEach((record, ordinal) => {
+    if (hasOwnId(record)) buckets[bucketOf(record.id, length)]!.push(ordinal);
+  });
   return buckets.map((ordinals) => [writeOrdinals(ordinals, records.length)]);
 }
 

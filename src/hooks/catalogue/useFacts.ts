@@ -25,14 +25,22 @@ export function useFacts(summary: Summary) {
         glyph: 'map-marker-outline',
         label: t('catalogue.facts.address'),
         value: address,
-        action: { name: t('catalogue.facts.copyAddress'), icon: 'copy-outline', onPress: () => copy(address) },
+        action: {
+          name: t('catalogue.facts.copyAddress'),
+          icon: 'copy-outline',
+          onPress: () => copy(address),
+        },
       },
       {
         glyph: 'phone-outline',
         label: t('catalogue.facts.phone'),
         value: phone,
         action: number
-          ? { name: t('catalogue.facts.call'), icon: 'call-outline', onPress: () => open(number, phone) }
+          ? {
+              name: t('catalogue.facts.call'),
+              icon: 'call-outline',
+              onPress: () => open(number, phone),
+            }
           : undefined,
       },
       {

@@ -23,7 +23,10 @@ function ProducerBody(props: BodyProps<'producer'>) {
   const { navigate } = useNavigation();
   const [tab, setTab] = useState<'overview' | OwnedType>('overview');
   const owned = useMemo(
-    () => ({ drink: tables.ownedBy('drink', summary.id), venue: tables.ownedBy('venue', summary.id) }),
+    () => ({
+      drink: tables.ownedBy('drink', summary.id),
+      venue: tables.ownedBy('venue', summary.id),
+    }),
     [tables, summary.id],
   );
 
@@ -34,7 +37,11 @@ function ProducerBody(props: BodyProps<'producer'>) {
       <EmptyState
         icon={type === 'drink' ? 'wine-outline' : 'location-outline'}
         title={t(`catalogue.page.none.${type}`)}
-        action={{ label: t('catalogue.page.suggest'), variant: 'neutral', onPress: () => navigate('Suggest', { type }) }}
+        action={{
+          label: t('catalogue.page.suggest'),
+          variant: 'neutral',
+          onPress: () => navigate('Suggest', { type }),
+        }}
       />
     );
 
@@ -43,7 +50,11 @@ function ProducerBody(props: BodyProps<'producer'>) {
       <UnderlineTabs
         tabs={[
           { key: 'overview', label: t('catalogue.page.overview') },
-          ...OWNED_TYPES.map((key) => ({ key, label: t(`common.types.${key}`), count: owned[key].length })),
+          ...OWNED_TYPES.map((key) => ({
+            key,
+            label: t(`common.types.${key}`),
+            count: owned[key].length,
+          })),
         ]}
         selected={tab}
         onSelect={setTab}

@@ -19,7 +19,9 @@ function RegionBody({ summary, record }: BodyProps<'region'>) {
   return (
     <PageBody>
       <Description record={record} />
-      <FactCard facts={[facts.region, facts.grapes(record?.grapes), facts.aliases(record?.aliases)]} />
+      <FactCard
+        facts={[facts.region, facts.grapes(record?.grapes), facts.aliases(record?.aliases)]}
+      />
       <Button
         icon="map-outline"
         label={t('catalogue.page.placesToVisit')}

@@ -7,13 +7,13 @@ import { catalogueFrom, layOver, recordsOf } from '../catalogues';
 import { readerOf } from '../manifest';
 import { openTables } from '../openTables';
 import { unpackCatalogue, writeRecords } from '../recordPacks';
-import { readRow, writeRows } from '../rowTable';
+import { openRows, writeRows } from '../rowTable';
 import { writeSummaries } from '../writeSummaries';
 import { aProducer, sampleCatalogue } from './samples';
 
 // Every character that the format gives a meaning, and some that encodings get wrong.
 const awkward = fc.string({
-  unit: fc.constantFrom(...`ab1 |~\\"'#=\n\u0000é酒🍷`, '\ud800', '\\u007c'),
+  unit: fc.constantFrom(...`ab1 ^{}|~\\"'#=\n\u0000é酒🍷`, '\ud800', '\\u007c'),
   maxLength: 6,
 });
 const label = awkward.map((text) => text.trim() || 'a');
@@ -122,8 +122,26 @@ test('a large table is split into ASCII JSON packs within the limit', () => {
     expect(text.length).toBeLessThanOrEqual(MAX_PACK_BYTES);
     expect(typeof JSON.parse(text)).toBe('string');
   }
-  expect(rows.map((_, at) => readRow(readerOf(files), 'table', counts, at))).toEqual(rows);
-  expect(() => readRow(readerOf(files), 'table', counts, 1000)).toThrow(RangeError);
+  const { rowAt } = openRows(readerOf(files), 'table', counts);
+  expect(rows.map((_, at) => rowAt(at))).toEqual(rows);
+  expect(() => rowAt(1000)).toThrow(RangeError);
+});
+
+test('rows that repeat their words are abbreviated, and read back as they were', () => {
+  const row = fc
+    .array(awkward, { minLength: 1, maxLength: 3 })
+    .map((cells) => [...cells, 'Cellars']);
+  fc.assert(
+    fc.property(fc.array(row, { minLength: 1, maxLength: 5 }), (few) => {
+      const rows = Array.from({ length: 8 }, () => few).flat();
+      const files: PackFiles = {};
+      const { rowAt } = openRows(readerOf(files), 'table', writeRows(files, 'table', rows));
+      expect(JSON.parse(files['table-0']!).match(/Cellars/g).length).toBeLessThanOrEqual(
+        few.length,
+      );
+      expect(rows.map((_, at) => rowAt(at))).toEqual(rows);
+    }),
+  );
 });
 
 test('opening the tables reads no pack', () => {

@@ -15,7 +15,9 @@ export function Description({ record }: { record?: Producer | Region }) {
       <Text selectable accessibilityLanguage={inEnglish ? 'en' : undefined}>
         {record.description}
       </Text>
-      {inEnglish && i18n.language !== 'en' && <Text variant="caption">{t('catalogue.page.inEnglish')}</Text>}
+      {inEnglish && i18n.language !== 'en' && (
+        <Text variant="caption">{t('catalogue.page.inEnglish')}</Text>
+      )}
     </View>
   );
 }

@@ -34,11 +34,20 @@ export function PageHead({ summary, children }: { summary: Summary; children: Re
         <RecordBadges summary={summary} />
         <ChipRow>
           <SaveButtons type={type} id={id} />
-          <Chip icon="paper-plane-outline" label={t('catalogue.page.send')} onPress={() => setSending(true)} />
+          <Chip
+            icon="paper-plane-outline"
+            label={t('catalogue.page.send')}
+            onPress={() => setSending(true)}
+          />
         </ChipRow>
         {children}
       </View>
-      <SendToFriendSheet visible={sending} target={{ kind: type, id }} title={name} onClose={() => setSending(false)} />
+      <SendToFriendSheet
+        visible={sending}
+        target={{ kind: type, id }}
+        title={name}
+        onClose={() => setSending(false)}
+      />
     </>
   );
 }

@@ -12,7 +12,11 @@ type Props = BodyProps<'producer'> & { children: ReactNode };
 
 /** Most producers have one venue, whose details then need no further tap. */
 export function ProducerOverview({ venues, ...props }: Props & { venues: Summary[] }) {
-  return venues.length === 1 ? <WithOnlyVenue venue={venues[0]!} {...props} /> : <About {...props} />;
+  return venues.length === 1 ? (
+    <WithOnlyVenue venue={venues[0]!} {...props} />
+  ) : (
+    <About {...props} />
+  );
 }
 
 function WithOnlyVenue({ venue, ...props }: Props & { venue: Summary }) {

@@ -61,7 +61,11 @@ export function RecordPage<Type extends RecordType>({ type, id, Body }: Props<Ty
       layout="flush"
       action={
         summary && (
-          <IconButton icon="share-outline" label={t('catalogue.share.title')} onPress={() => setSharing(true)} />
+          <IconButton
+            icon="share-outline"
+            label={t('catalogue.share.title')}
+            onPress={() => setSharing(true)}
+          />
         )
       }
     >
@@ -74,7 +78,11 @@ export function RecordPage<Type extends RecordType>({ type, id, Body }: Props<Ty
               <Body key={id} tables={tables} summary={summary} record={record.value} />
               <Band />
               <PageFoot summary={summary} record={record.value} />
-              <ShareCardSheet visible={sharing} summary={summary} onClose={() => setSharing(false)} />
+              <ShareCardSheet
+                visible={sharing}
+                summary={summary}
+                onClose={() => setSharing(false)}
+              />
             </>
           ) : (
             <Loaded from={record}>{missing}</Loaded>

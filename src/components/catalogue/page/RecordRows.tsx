@@ -19,7 +19,11 @@ export function RecordRows({ records }: { records: Summary[] }) {
         <RecordRow key={summary.id} inset summary={summary} />
       ))}
       {shown < records.length && (
-        <Button variant="text" label={t('catalogue.page.showMore')} onPress={() => setShown(shown + SHOWN_PER_TAP)} />
+        <Button
+          variant="text"
+          label={t('catalogue.page.showMore')}
+          onPress={() => setShown(shown + SHOWN_PER_TAP)}
+        />
       )}
     </View>
   );

@@ -19,7 +19,13 @@ export function RecordSection({ title, records, onSeeAll }: Props) {
       title={title}
       action={
         onSeeAll && (
-          <Button compact variant="text" label={seeAll} spokenLabel={`${seeAll}, ${title}`} onPress={onSeeAll} />
+          <Button
+            compact
+            variant="text"
+            label={seeAll}
+            spokenLabel={`${seeAll}, ${title}`}
+            onPress={onSeeAll}
+          />
         )
       }
     >

@@ -29,7 +29,13 @@ export function ShareCardSheet({ visible, summary, onClose }: Props) {
           onPress={() => copyLink().then(onClose)}
           style={styles.button}
         />
-        <Button icon="share-outline" label={t('common.share')} busy={share.busy} onPress={share.run} style={styles.button} />
+        <Button
+          icon="share-outline"
+          label={t('common.share')}
+          busy={share.busy}
+          onPress={share.run}
+          style={styles.button}
+        />
       </View>
     </>
   );
