@@ -1,7 +1,7 @@
 import { CATEGORIES, PRODUCER_KINDS, type Category, type RecordType } from '../kinds';
 import type { Catalogue, Drink, Producer, Venue } from '../records';
 import type { PackFiles } from '../tables';
-import { byId, perType, recordsOf, type AnyRecord } from './catalogues';
+import { byId, perType, type AnyRecord } from './catalogues';
 import { toDigits, writeRows, type Row } from './rowTable';
 import {
   bucketOf,
@@ -35,16 +35,12 @@ function listsByProducer(records: (Drink | Venue)[]) {
   return (producerId: string) => writeOrdinals(lists.get(producerId) ?? [], records.length);
 }
 
-const hasOwnId = (record: AnyRecord) =>
-  !('producerId' in record && record.producerId === record.id);
-
-function bucketRows(records: AnyRecord[]): Row[] {
-  const length = Math.floor(records.filter(hasOwnId).length / IDS_PER_BUCKET) + 1;
+function bucketRows(summaries: Row[]): Row[] {
+  const ids = summaries.map(([id]) => id);
+  const length = Math.floor(ids.filter(Boolean).length / IDS_PER_BUCKET) + 1;
   const buckets = Array.from({ length }, (): number[] => []);
-  records.forEach((record, ordinal) => {
-    if (hasOwnId(record)) buckets[bucketOf(record.id, length)]!.push(ordinal);
-  });
-  return buckets.map((ordinals) => [writeOrdinals(ordinals, records.length)]);
+  ids.forEach((id, ordinal) => id && buckets[bucketOf(id, length)]!.push(ordinal));
+  return buckets.map((ordinals) => [writeOrdinals(ordinals, ids.length)]);
 }
 
 function summaryRows(ordered: Catalogue, styles: string[]): Record<RecordType, Row[]> {
@@ -110,9 +106,7 @@ export function writeSummaries(ordered: Catalogue): PackFiles {
   const rows = summaryRows(ordered, styles);
   const directory: SummaryDirectory = {
     rows: perType((type) => writeRows(files, summaryTable(type), rows[type])),
-    buckets: perType((type) =>
-      writeRows(files, idTable(type), bucketRows(recordsOf(ordered, type))),
-    ),
+    buckets: perType((type) => writeRows(files, idTable(type), bucketRows(rows[type]))),
     styles: writeRows(
       files,
       STYLE_TABLE,
