@@ -26,19 +26,19 @@ export function useNoteEditor(subject: NoteSubject) {
   });
 
   const untouched = JSON.stringify(subject.untouched);
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ values }) {
-          const typed = JSON.stringify(values);
-          const draft = typed === untouched ? undefined : { form: JSON.parse(typed), startedFrom };
-          void setDraft(noteId, draft);
-        },
-      }),
-    [noteId, setDraft, startedFrom, subscribe, untouched],
-  );
+  useEffect(() => {
+    let typed = JSON.stringify(form.getValues());
+    return form.subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        const before = typed;
+        typed = JSON.stringify(values);
+        if (typed === before) return;
+        const draft = typed === untouched ? undefined : { form: JSON.parse(typed), startedFrom };
+        void setDraft(noteId, draft);
+      },
+    });
+  }, [form, noteId, setDraft, startedFrom, untouched]);
 
   const save = useAction(async (checked: CheckedForm) => {
     // Saving a note that was only looked at must not undo an edit made on another phone.
