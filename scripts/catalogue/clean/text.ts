@@ -3,13 +3,14 @@ import { unique, uniqueBy } from '../collections';
 
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
+const UNTIDY = /[^ -~]| {2}/;
+
 /** One line, composed, without control characters or stray space. Empty becomes undefined. */
-export const tidy = (text: string | null | undefined): string | undefined =>
-  text
-    ?.normalize('NFC')
-    .replace(INVISIBLE, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim() || undefined;
+export function tidy(text: string | null | undefined): string | undefined {
+  const line =
+    text && UNTIDY.test(text) ? text.normalize('NFC').replace(INVISIBLE, '').replace(/[\s\p{Cc}]+/gu, ' ') : text;
+  return line?.trim() || undefined;
+}
 
 // Transliteration reads kanji as Chinese, which would make different Japanese names equal.
 const TO_TRANSLITERATE = /[^\p{ASCII}\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}]+/gu;
@@ -27,9 +28,7 @@ const ABBREVIATIONS = new Map([
  * ids are made from it: a change here gives records new ids.
  */
 export const matchWords = (text: string): string[] =>
-  text
-    .normalize('NFKC')
-    .replace(TO_TRANSLITERATE, (run) => anyAscii(run))
+  (/[^ -~]/.test(text) ? text.normalize('NFKC').replace(TO_TRANSLITERATE, anyAscii) : text)
     .toLowerCase()
     .replace(/['`]/g, '')
     .split(/[^\p{L}\p{N}]+/u)

@@ -26,22 +26,24 @@ const collectionSchema = z.object({
     z.object({
       id: z.unknown().optional(),
       geometry: z.object({ coordinates: z.unknown().optional() }).nullish(),
-      properties: z.looseObject({ tags: z.looseObject({}).optional() }).nullish(),
+      properties: z.custom<{ tags?: object }>((value) => typeof value === 'object').nullish(),
     }),
     'Expected a GeoJSON FeatureCollection. In Overpass Turbo, choose Export, then GeoJSON.',
   ),
 });
 
+function textFieldsOf(...objects: (object | null | undefined)[]): Tags {
+  const tags: Tags = Object.create(null);
+  for (const [tag, value] of objects.flatMap((object) => Object.entries(object ?? {}))) {
+    if (typeof value === 'string' || typeof value === 'number') tags[tag] = String(value);
+  }
+  return tags;
+}
+
 /** Reads tags that are a feature's properties, or are nested in them under `tags`. */
 export function readOsmFeatures(path: string): OsmFeature[] {
   return readJson(path, collectionSchema).features.map((feature, index) => {
-    const tags: Tags = {};
-    for (const [tag, value] of Object.entries({
-      ...feature.properties,
-      ...feature.properties?.tags,
-    })) {
-      if (typeof value === 'string' || typeof value === 'number') tags[tag] = String(value);
-    }
+    const tags = textFieldsOf(feature.properties, feature.properties?.tags);
     const id = [feature.id, tags['@id'], tags.id]
       .map(String)
       .find((candidate) => /^(node|way|relation)\/\d+$/.test(candidate));

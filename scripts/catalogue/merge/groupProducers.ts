@@ -35,7 +35,7 @@ function joinShortForms(candidates: Candidate[], groups: Groups<Candidate>) {
       ? [NEIGHBOURING_KM, beginsTheNameOf]
       : [SAME_DOOR_KM, isShortFormOf];
     for (const other of nearest(one.row.position!, MOST_COMPARED, km)) {
-      if (matches(one, other)) groups.join(one, other);
+      if (other !== one && matches(one, other)) groups.join(one, other);
     }
   }
 }

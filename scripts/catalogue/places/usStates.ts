@@ -1,5 +1,6 @@
 import type { FeatureCollection, MultiPolygon, Polygon } from 'geojson';
 import { feature } from 'topojson-client';
+import type { GeometryCollection } from 'topojson-specification';
 import { lazy } from '../collections';
 import { readText } from '../files';
 import type { Point } from '../rows';
@@ -8,7 +9,7 @@ import { stateCodeOf } from './states';
 
 const states = lazy(() => {
   const atlas = JSON.parse(readText(require.resolve('us-atlas/states-10m.json')));
-  const { features } = feature(atlas, 'states') as FeatureCollection<
+  const { features } = feature(atlas, atlas.objects.states as GeometryCollection) as FeatureCollection<
     Polygon | MultiPolygon,
     { name: string }
   >;

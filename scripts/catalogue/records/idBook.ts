@@ -1,43 +1,47 @@
 import { hash } from 'node:crypto';
 
-const idFrom = (key: string) => parseInt(hash('sha1', key).slice(0, 12), 16).toString(36);
+const idFrom = (seed: string) => parseInt(hash('sha1', seed).slice(0, 12), 16).toString(36);
+
+function sharedKeys(keysOfRecords: string[][]): Set<string> {
+  const owners = new Map<string, string[]>();
+  const shared = new Set<string>();
+  for (const keys of keysOfRecords) {
+    for (const key of keys) {
+      if ((owners.get(key) ?? keys) === keys) owners.set(key, keys);
+      else shared.add(key);
+    }
+  }
+  return shared;
+}
 
 /**
  * Gives records their ids. An id is made from a row's key, so it is the same on every machine. The
  * book remembers what each key was given, so that a record keeps its id as rows join or leave it.
  */
 export class IdBook {
-  constructor(readonly given = new Map<string, string>()) {}
+  /** For each type of record, the id of each key. */
+  constructor(readonly given: Record<string, Map<string, string>> = {}) {}
 
-  /** Takes the keys of each record of one type, the most lasting first. Records may share a key. */
+  /** Takes the keys of each record of one type: the most lasting first, the most exact last. */
   assign(type: string, keysOfRecords: string[][]): string[] {
-    const records = keysOfRecords.map((keys) => ({
-      id: '',
-      keys: keys.map((key) => `${type} ${key}`),
-    }));
-    const owners = new Map<string, object | 'shared'>();
-    for (const record of records) {
-      for (const key of record.keys)
-        owners.set(key, (owners.get(key) ?? record) === record ? record : 'shared');
-    }
+    const given = (this.given[type] ??= new Map<string, string>());
+    const shared = sharedKeys(keysOfRecords);
+    const ownKeys = keysOfRecords.map((keys) => keys.filter((key) => !shared.has(key) || key === keys.at(-1)));
 
     const taken = new Set<string>();
-    for (const record of records) {
-      record.keys = record.keys.filter(
-        (key, at) => owners.get(key) === record || at === record.keys.length - 1,
-      );
-      record.id =
-        record.keys.map((key) => this.given.get(key)).find((id) => id && !taken.has(id)) ?? '';
-      taken.add(record.id);
-    }
-    for (const record of records) {
-      for (let seed = record.keys[0]!; !record.id; seed += '+') {
-        const id = idFrom(seed);
-        if (!taken.has(id)) record.id = id;
+    const take = (id: string | undefined) => id !== undefined && !taken.has(id) && taken.add(id);
+    function newId(seed: string): string {
+      for (let attempt = 0; ; attempt++) {
+        const id = idFrom(`${seed}${attempt || ''}`);
+        if (take(id)) return id;
       }
-      taken.add(record.id);
-      for (const key of record.keys) this.given.set(key, record.id);
     }
-    return records.map(({ id }) => id);
+
+    const remembered = ownKeys.map((keys) => keys.map((key) => given.get(key)).find(take));
+    return ownKeys.map((keys, at) => {
+      const id = remembered[at] ?? newId(`${type} ${keys[0]}`);
+      for (const key of keys) given.set(key, id);
+      return id;
+    });
   }
 }

@@ -4,21 +4,21 @@ import { z } from 'zod';
 import { readJson } from '../files';
 import { IdBook } from './idBook';
 
-const FILE = 'ids.json';
+const FILE = 'id-book.json';
 const VERSION = 1;
 const fileSchema = z.object({
   version: z.literal(VERSION),
-  given: z.array(z.tuple([z.string(), z.string()])),
+  given: z.record(z.string(), z.array(z.tuple([z.string(), z.string()])).transform((pairs) => new Map(pairs))),
 });
 
 /** The ids of the earlier builds into `folder`. */
 export function readIdBook(folder: string): IdBook {
   const path = join(folder, FILE);
-  return new IdBook(new Map(existsSync(path) ? readJson(path, fileSchema).given : []));
+  return new IdBook(existsSync(path) ? readJson(path, fileSchema).given : {});
 }
 
-export function writeIdBook(folder: string, { given }: IdBook): void {
-  const path = join(folder, FILE);
-  writeFileSync(`${path}.part`, JSON.stringify({ version: VERSION, given: [...given] }));
+export function writeIdBook(folder: string, book: IdBook): void { const path = join(folder, FILE);
+const given = Object.fromEntries(Object.entries(book.given).map(([type, ids]) => [type, [...ids]]));
+  writeFileSync(`${path}.part`, JSON.stringify({ version: VERSION, given }));
   renameSync(`${path}.part`, path);
 }

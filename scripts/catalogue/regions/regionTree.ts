@@ -6,7 +6,7 @@ import { cleanGrapes, dateOfSource } from '../clean/cleanRow';
 import { matchWords, otherNames } from '../clean/text';
 import { unique, withoutUndefined } from '../collections';
 import { countryNames } from '../places/countries';
-import { townKey, townsIn } from '../places/gazetteer';
+import { townKey, townsIn, townsInState } from '../places/gazetteer';
 import { middleOf, rounded } from '../places/geometry';
 import { stateNamesOf } from '../places/states';
 import type { Point, RegionRow } from '../rows';
@@ -98,7 +98,7 @@ export class RegionTree {
     if (!this.byStateCode.has(stateCode)) {
       const node = this.add(stateCode.toLowerCase().replace('.', '-'), 'state', country);
       node.names = names;
-      node.centre = middleOf(townsIn(country).filter((town) => town.stateCode === stateCode));
+      node.centre = middleOf(townsInState(country, stateCode));
       this.byStateCode.set(stateCode, node);
     }
     return this.byStateCode.get(stateCode)!;
