@@ -2,7 +2,7 @@ const onNode = {
   testEnvironment: 'node',
   transform: { '\\.[mc]?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: [
-    'node_modules/(?!(kdbush|geokdbush|supercluster|tinyqueue|flatqueue|uuid|any-ascii|jose|@noble)/)',
+    'node_modules/(?!(kdbush|geokdbush|supercluster|tinyqueue|flatqueue|uuid|any-ascii|@rapideditor|jose|@noble)/)',
   ],
 };
 

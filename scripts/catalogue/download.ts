@@ -1,33 +1,17 @@
-import {
-  createWriteStream,
-  existsSync,
-  mkdirSync,
-  renameSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
-import { dirname, join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { z } from 'zod';
-import { readJson } from './files';
+import { readJson, replaceFile } from './files';
 import type { PinnedFile } from './pinnedSources';
 import type { Progress } from './rows';
 
 const AT_ONCE = 6;
 const TIMEOUT_MS = 10 * 60_000;
 
-/** A file takes its name only once it is whole. */
 async function downloadFile(url: string, path: string): Promise<void> {
-  const part = `${path}.part`;
-  try {
-    const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT_MS) });
-    if (!response.ok || !response.body) throw new Error(`the server answered ${response.status}`);
-    mkdirSync(dirname(path), { recursive: true });
-    await pipeline(response.body, createWriteStream(part));
-    renameSync(part, path);
-  } finally {
-    rmSync(part, { force: true });
-  }
+  const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT_MS) });
+  if (!response.ok) throw new Error(`the server answered ${response.status}`);
+  replaceFile(path, Buffer.from(await response.arrayBuffer()));
 }
 
 /** Downloads those of `files` that `folder` does not yet hold from the same address. */
@@ -37,7 +21,6 @@ export async function downloadFiles(
   folder: string,
   progress: Progress,
 ): Promise<void> {
-  mkdirSync(folder, { recursive: true });
   const logFile = join(folder, 'fetched.json');
   const fetched = existsSync(logFile) ? readJson(logFile, z.record(z.string(), z.string())) : {};
   const wanted = files.filter(
@@ -52,7 +35,7 @@ export async function downloadFiles(
       try {
         await downloadFile(`${host}/${address}`, join(folder, name));
         fetched[name] = address;
-        writeFileSync(logFile, JSON.stringify(fetched, null, 2));
+        replaceFile(logFile, JSON.stringify(fetched, null, 2));
       } catch (error) {
         const { cause, message } = error as Error & { cause?: Error };
         failures.push(`  ${name}: ${cause?.message || message}`);

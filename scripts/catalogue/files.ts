@@ -1,4 +1,5 @@
-import { readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { parse, type Options } from 'csv-parse/sync';
 import { z } from 'zod';
 
@@ -51,4 +52,11 @@ export function readTable<const C extends string>(
         >,
     );
   });
+}
+
+/** The file takes its name only once it is whole. */
+export function replaceFile(path: string, content: string | Buffer): void {
+  mkdirSync(dirname(path), { recursive: true });
+  writeFileSync(`${path}.part`, content);
+  renameSync(`${path}.part`, path);
 }

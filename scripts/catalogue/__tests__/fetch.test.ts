@@ -21,7 +21,10 @@ afterAll(() => server.close().closeAllConnections());
 
 function download(folder: string, commit: string) {
   asked = [];
-  const files = ['whole', 'cut', 'gone'].map((name) => ({ address: `${commit}/${name}`, name: `source/${name}` }));
+  const files = ['whole', 'cut', 'gone'].map((name) => ({
+    address: `${commit}/${name}`,
+    name: `source/${name}`,
+  }));
   const { port } = server.address() as AddressInfo;
   return downloadFiles(`http://127.0.0.1:${port}`, files, folder, () => {});
 }

@@ -44,15 +44,21 @@ describe('the starter catalogue', () => {
 
   it.each(RECORD_TYPES)('keeps its %s ids when the sources are added', (type) => {
     const names = new Map(catalogue[collectionOf(type)].map(({ id, name }) => [id, name]));
-    expect(alone.catalogue[collectionOf(type)].filter(({ id, name }) => names.get(id) !== name)).toEqual([]);
+    expect(
+      alone.catalogue[collectionOf(type)].filter(({ id, name }) => names.get(id) !== name),
+    ).toEqual([]);
   });
 });
 
 describe('the pinned sources', () => {
   it('are read from exactly the files that fetch downloads', () => {
-    const fetched = PINNED_SOURCES.flatMap(({ id, files }) => files.map(({ name }) => `${id}/${name}`));
+    const fetched = PINNED_SOURCES.flatMap(({ id, files }) =>
+      files.map(({ name }) => `${id}/${name}`),
+    );
     const otherCountries = /^osm-wineries\/(?!FR|US)/;
-    expect(fetched.filter((name) => !otherCountries.test(name)).sort()).toEqual(Object.keys(INVENTED_SOURCES).sort());
+    expect(fetched.filter((name) => !otherCountries.test(name)).sort()).toEqual(
+      Object.keys(INVENTED_SOURCES).sort(),
+    );
   });
 
   it.each(RECORD_TYPES)('give valid %s records with distinct ids', (type) => {
@@ -62,7 +68,9 @@ describe('the pinned sources', () => {
   });
 
   it('never give e-mail addresses, operators, prose or rows without an open licence', () => {
-    const imported = Object.values(catalogue).flat().filter((r) => !r.source.includes('starter'));
+    const imported = Object.values(catalogue)
+      .flat()
+      .filter((r) => !r.source.includes('starter'));
     expect(JSON.stringify(imported)).not.toMatch(/secret/i);
   });
 
@@ -80,20 +88,35 @@ describe('the pinned sources', () => {
     ['Old Heron', 'superseded'],
   ])('leave out "%s" and say why: %s', (name, reason) => {
     expect(reasonsFor(name)).toContain(reason);
-    expect(Object.values(catalogue).flat().filter((record) => record.name === name)).toEqual([]);
+    expect(
+      Object.values(catalogue)
+        .flat()
+        .filter((record) => record.name === name),
+    ).toEqual([]);
   });
 
   it('make one producer of a mapped winery and its wines, apart from its namesake', () => {
     const name = 'Château Brumaille';
-    expect(producersNamed(name)).toMatchObject([{ town: 'Pauillac', website: 'https://brumaille.example', source: ['osm-wineries', 'x-wines'] }]);
+    expect(producersNamed(name)).toMatchObject([
+      {
+        town: 'Pauillac',
+        website: 'https://brumaille.example',
+        source: ['osm-wineries', 'x-wines'],
+      },
+    ]);
     expect(regionsOf(name)).toEqual(['Pauillac', 'Médoc', 'Bordeaux', 'France']);
-    expect(venuesOf(name)).toMatchObject([{ timeZone: 'Europe/Paris', hoursSupplied: { by: 'osm-wineries' } }]);
+    expect(venuesOf(name)).toMatchObject([
+      { timeZone: 'Europe/Paris', hoursSupplied: { by: 'osm-wineries' } },
+    ]);
     expect(drinksOf(name)).toMatchObject([{ grapes: ['Syrah', 'Merlot'], abv: 13.5 }]);
     expect(regionsOf('Domaine Brumaille')).toEqual(['Alsace', 'France']);
   });
 
   it('make one producer of a company, with a venue for each branch', () => {
-    expect(venuesOf('Tarnwick Brewing Co').map(({ town }) => town)).toEqual(['San Diego', 'Chicago']);
+    expect(venuesOf('Tarnwick Brewing Co').map(({ town }) => town)).toEqual([
+      'San Diego',
+      'Chicago',
+    ]);
     expect(drinksOf('Tarnwick Brewing Co')).toMatchObject([{ style: 'Porter', abv: 5.6 }]);
   });
 
@@ -110,13 +133,24 @@ describe('the pinned sources', () => {
 
   it('match sake breweries within their prefecture', () => {
     const [niigata, kochi] = producersNamed('青嶺酒造');
-    expect(niigata).toMatchObject({ town: 'Nagaoka', aliases: expect.arrayContaining(['Aomine Shuzo']) });
-    expect(drinksOf('青嶺酒造')).toMatchObject([{ name: '青嶺' }, { name: '青嶺 雪', style: 'Junmai Ginjo', abv: 15.5 }]);
+    expect(niigata).toMatchObject({
+      town: 'Nagaoka',
+      aliases: expect.arrayContaining(['Aomine Shuzo']),
+    });
+    expect(drinksOf('青嶺酒造')).toMatchObject([
+      { name: '青嶺' },
+      { name: '青嶺 雪', style: 'Junmai Ginjo', abv: 15.5 },
+    ]);
     expect(pathOf(kochi?.regionId)).toEqual(['Kochi', 'Japan']);
   });
 
   it('state an area only for the trade that it is known for', () => {
-    expect(regionsOf('Wrenfield Cellars')).toEqual(['Heron Flat', 'Heron Coast', 'California', 'United States']);
+    expect(regionsOf('Wrenfield Cellars')).toEqual([
+      'Heron Flat',
+      'Heron Coast',
+      'California',
+      'United States',
+    ]);
     expect(regionsOf('Skep Meadery')).toEqual(['California', 'United States']);
     expect(regionsOf('Glen Quillan')[0]).toBe('Speyside');
     expect(regionsOf('Loonwater Brewing')).toEqual(['Alberta', 'Canada']);
@@ -129,7 +163,8 @@ describe('the pinned sources', () => {
   });
 
   it('name the folder or file that cannot be used', () => {
-    const read = (files: Record<string, string>) => () => readSources(folderOf(files), new Report(), () => {});
+    const read = (files: Record<string, string>) => () =>
+      readSources(folderOf(files), new Report(), () => {});
     expect(read({})).toThrow(/holds no sources.*fetch/);
     expect(read({ 'openbrewerydb/breweries.csv': 'id,name' })).toThrow(/breweries\.csv.*no column/);
   });
@@ -137,14 +172,27 @@ describe('the pinned sources', () => {
 
 describe('an Overpass export', () => {
   it('gives producers of any kind', () => {
-    const features = [{ craft: 'brewery' }, { industrial: 'distillery' }, { craft: 'cider' }, { craft: 'brewery', product: 'sake' }, { amenity: 'pub' }].map((tags, at) =>
+    const features = [
+      { craft: 'brewery' },
+      { industrial: 'distillery' },
+      { craft: 'cider' },
+      { craft: 'brewery', product: 'sake' },
+      { amenity: 'pub' },
+    ].map((tags, at) =>
       pointFeature(undefined, 50, 8, { '@id': `node/${at}`, name: 'Anvil', ...tags }),
     );
     const rows = importOsmExport(fileOf({ features }), new Report());
-    expect(rows.map(({ kind }) => kind)).toEqual(['brewery', 'distillery', 'cidery', 'sake_brewery']);
+    expect(rows.map(({ kind }) => kind)).toEqual([
+      'brewery',
+      'distillery',
+      'cidery',
+      'sake_brewery',
+    ]);
   });
 
   it('must be GeoJSON', () => {
-    expect(() => importOsmExport(fileOf({ elements: [] }), new Report())).toThrow(/choose Export, then GeoJSON/);
+    expect(() => importOsmExport(fileOf({ elements: [] }), new Report())).toThrow(
+      /choose Export, then GeoJSON/,
+    );
   });
 });

@@ -18,11 +18,17 @@ describe('a spreadsheet', () => {
   const ROW = 'Mühlhof,sake_brewery,DE,49.5,6.25';
 
   it.each([
-    ['semicolons and decimal commas', 'sep=;\nname;kind;country;lat;lng\nMühlhof;sake_brewery;DE;49,5;6,25'],
+    [
+      'semicolons and decimal commas',
+      'sep=;\nname;kind;country;lat;lng\nMühlhof;sake_brewery;DE;49,5;6,25',
+    ],
     ['a byte-order mark and Windows line ends', `\ufeff${HEADER}\r\n${ROW}\r\n`],
     ['a title and empty rows', `Our "best" list\n\n${HEADER}\n,,,,\n${ROW}\n\n`],
     ['its header repeated', `${HEADER}\n${ROW}\n${HEADER}`],
-    ['other headings in another order', 'Longitude, Latitude, Country, Type, NAME\n6°15′E, 49.5 N, DE, Sake Brewery, Mühlhof'],
+    [
+      'other headings in another order',
+      'Longitude, Latitude, Country, Type, NAME\n6°15′E, 49.5 N, DE, Sake Brewery, Mühlhof',
+    ],
   ])('reads the same with %s', (_, text) => {
     expect(read(text)).toEqual(read(`${HEADER}\n${ROW}`));
     expect(read(text).rows).toHaveLength(1);
@@ -39,7 +45,9 @@ describe('a spreadsheet', () => {
   });
 
   it('reports each bad row by its line, and keeps the others', () => {
-    const { rows, reported } = read(`${HEADER}\n"Two\nLines",winery,DE\nB,bakery,DE\nC, Inc,winery,DE,1,2\nD,winery,DE,north,2`);
+    const { rows, reported } = read(
+      `${HEADER}\n"Two\nLines",winery,DE\nB,bakery,DE\nC, Inc,winery,DE,1,2\nD,winery,DE,north,2`,
+    );
     expect(rows.map(({ name }) => name)).toEqual(['Two\nLines', 'D']);
     expect(reported).toEqual([
       expect.stringMatching(/line 4 "B": left out, unknown kind.*"bakery"/),
@@ -49,10 +57,15 @@ describe('a spreadsheet', () => {
   });
 
   it('gives back any quoted name, whatever the separator', () => {
-    const name = fc.string({ unit: fc.constantFrom(...'a青é ,;|\t"\n') }).map((text) => `A${text}z`);
+    const name = fc
+      .string({ unit: fc.constantFrom(...'a青é ,;|\t"\n') })
+      .map((text) => `A${text}z`);
     fc.assert(
       fc.property(fc.array(name), fc.constantFrom(...',;\t|'), (names, separator) => {
-        const table = [['name', 'kind', 'country'], ...names.map((text) => [`"${text.replaceAll('"', '""')}"`, 'winery', 'FR'])];
+        const table = [
+          ['name', 'kind', 'country'],
+          ...names.map((text) => [`"${text.replaceAll('"', '""')}"`, 'winery', 'FR']),
+        ];
         const { rows } = readSheet(table.map((cells) => cells.join(separator)).join('\r\n'));
         expect(rows.map(({ cells }) => cells.name)).toEqual(names);
       }),
@@ -65,7 +78,10 @@ describe('a cell', () => {
     fc.assert(
       fc.property(fc.integer({ min: 1, max: 900_000 }), (steps) => {
         const size = steps / 10_000;
-        expect(readPoint(`-${size}`.replace('.', ','), `${size}° W`)).toEqual({ lat: -size, lng: -size });
+        expect(readPoint(`-${size}`.replace('.', ','), `${size}° W`)).toEqual({
+          lat: -size,
+          lng: -size,
+        });
       }),
     );
   });

@@ -8,7 +8,12 @@ const UNTIDY = /[^ -~]| {2}/;
 /** One line, composed, without control characters or stray space. Empty becomes undefined. */
 export function tidy(text: string | null | undefined): string | undefined {
   const line =
-    text && UNTIDY.test(text) ? text.normalize('NFC').replace(INVISIBLE, '').replace(/[\s\p{Cc}]+/gu, ' ') : text;
+    text && UNTIDY.test(text)
+      ? text
+          .normalize('NFC')
+          .replace(INVISIBLE, '')
+          .replace(/[\s\p{Cc}]+/gu, ' ')
+      : text;
   return line?.trim() || undefined;
 }
 

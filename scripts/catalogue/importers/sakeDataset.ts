@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { z } from 'zod';
+import styles from '../../../content/catalogue/styles.json';
 import { withoutCompanyMark } from '../clean/japanese';
 import { joinParts } from '../clean/text';
 import { groupBy } from '../collections';
@@ -47,7 +48,7 @@ export const importSakeDataset: Importer = (folder) => {
         ref,
         name: name.includes(brand) ? name : joinParts([brand, name], ' '),
         category: 'sake',
-        style: sake_class,
+        style: styles.find(({ synonyms }) => synonyms.includes(sake_class))?.name,
         abv: Number(alcohol_rate.mean) || undefined,
       })),
     })),

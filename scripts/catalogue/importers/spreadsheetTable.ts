@@ -89,12 +89,13 @@ export function readSheet(saved: string): { rows: SheetRow[]; unusedHeadings: st
   const repeated = COLUMNS.find((column) => keys.indexOf(column) !== keys.lastIndexOf(column));
   if (repeated) throw new Error(`it has two columns called ${repeated}. Rename or remove one.`);
 
+  const header = headings.join('');
   let nextLine = index + 2;
   const rows = mapDefined(records, (record) => {
     const line = nextLine;
     const whole = record.join('');
     nextLine += whole.split('\n').length;
-    if (!whole.trim()) return undefined;
+    if (!whole.trim() || whole === header) return undefined;
     const cells = {} as SheetRow['cells'];
     for (const column of COLUMNS) cells[column] = readCell(record[places[column]]);
     return { line, cells, overflows: record.slice(headings.length).some((cell) => cell.trim()) };

@@ -11,12 +11,16 @@ import {
 } from './evidence';
 import { byTrust } from './precedence';
 
+const KM_PER_DEGREE = 111;
 /** An address this much older than another in the same town is taken to be where it moved from. */
 const OUTDATED_AFTER_MS = 8 * 365 * 86_400_000;
 
 const streetOf = ({ address }: PlacedRow) => address && matchKey(address.split(',')[0]!);
 
 function isAt(venue: PlacedRow, row: PlacedRow): boolean {
+  // A cheap first test, since a chain's branches are compared pair by pair.
+  if (Math.abs(venue.position!.lat - row.position!.lat) * KM_PER_DEGREE > SAME_TOWN_KM)
+    return false;
   const km = kmApart(venue, row);
   if (km > SAME_TOWN_KM) return false;
   const exact = !venue.approximate && !row.approximate;

@@ -31,9 +31,12 @@ const countyNames = lazy(
   () => new Map(readList<'code' | 'name'>('admin2.json').map(({ code, name }) => [code, name])),
 );
 
-const townsByState = memoize((country: string) => groupBy(townsIn(country), (town) => [town.stateCode]));
+const townsByState = memoize((country: string) =>
+  groupBy(townsIn(country), (town) => [town.stateCode]),
+);
 
-export const townsInState = (country: string, stateCode: string): Town[] => townsByState(country).get(stateCode) ?? [];
+export const townsInState = (country: string, stateCode: string): Town[] =>
+  townsByState(country).get(stateCode) ?? [];
 
 export const townsIn = (country: string): Town[] => townsByCountry().get(country) ?? [];
 

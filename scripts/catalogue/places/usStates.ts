@@ -9,10 +9,10 @@ import { stateCodeOf } from './states';
 
 const states = lazy(() => {
   const atlas = JSON.parse(readText(require.resolve('us-atlas/states-10m.json')));
-  const { features } = feature(atlas, atlas.objects.states as GeometryCollection) as FeatureCollection<
-    Polygon | MultiPolygon,
-    { name: string }
-  >;
+  const { features } = feature(
+    atlas,
+    atlas.objects.states as GeometryCollection,
+  ) as FeatureCollection<Polygon | MultiPolygon, { name: string }>;
   return features.map(({ properties, geometry }) => {
     const outline =
       geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat();

@@ -26,7 +26,9 @@ export class IdBook {
   assign(type: string, keysOfRecords: string[][]): string[] {
     const given = (this.given[type] ??= new Map<string, string>());
     const shared = sharedKeys(keysOfRecords);
-    const ownKeys = keysOfRecords.map((keys) => keys.filter((key) => !shared.has(key) || key === keys.at(-1)));
+    const ownKeys = keysOfRecords.map((keys) =>
+      keys.filter((key) => !shared.has(key) || key === keys.at(-1)),
+    );
 
     const taken = new Set<string>();
     const take = (id: string | undefined) => id !== undefined && !taken.has(id) && taken.add(id);

@@ -10,10 +10,6 @@ const description = z.string().min(1).max(400);
 /** A GeoNames admin1 code, which tells towns of one name apart. */
 const state = z.string();
 
-export const starterGrapeSchema = z.strictObject({ name, synonyms: names });
-
-export const starterStyleSchema = z.strictObject({ name, category, synonyms: names });
-
 export const starterRegionSchema = z.strictObject({
   key,
   name,
