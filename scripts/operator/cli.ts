@@ -11,6 +11,7 @@ const COMMANDS: Record<string, () => Promise<Command>> = {
   'revoke-moderator EMAIL': async () => (await accounts()).revokeModerator,
   'grant-subscription EMAIL DAYS': async () => (await accounts()).grantSubscription,
   'reinstate EMAIL': async () => (await accounts()).reinstate,
+  'publish-quizzes': async () => (await import('../learn/publish')).publishQuestionFiles,
 };
 
 const USAGE = [
