@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { cleanPhone, cleanWebsite } from '../clean/contact';
 import { tidy } from '../clean/text';
-import { readPoint } from '../importers/coordinates';
+import { readPoint } from '../../../domain/catalogue/coordinates';
 import { importSpreadsheet } from '../importers/spreadsheet';
 import { readSheet } from '../importers/spreadsheetTable';
 import { describeEntry, Report } from '../report';
@@ -24,6 +24,7 @@ describe('a spreadsheet', () => {
     ],
     ['a byte-order mark and Windows line ends', `\ufeff${HEADER}\r\n${ROW}\r\n`],
     ['a title and empty rows', `Our "best" list\n\n${HEADER}\n,,,,\n${ROW}\n\n`],
+    ['full-width digits', `${HEADER}\nMühlhof,sake_brewery,DE,４９．５,６.２５`],
     ['its header repeated', `${HEADER}\n${ROW}\n${HEADER}`],
     [
       'other headings in another order',

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import anyAscii from 'any-ascii';
 import { unique, uniqueBy } from '../collections';
 
@@ -9,7 +10,7 @@ const UNTIDY = /[^ -~]| {2}/;
 export function tidy(text: string | null | undefined): string | undefined {
   const line =
     text && UNTIDY.test(text)
-      ? text
+      ? stripVTControlCharacters(text)
           .normalize('NFC')
           .replace(INVISIBLE, '')
           .replace(/[\s\p{Cc}]+/gu, ' ')

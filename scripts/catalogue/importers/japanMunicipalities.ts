@@ -4,7 +4,7 @@ import { groupBy } from '../collections';
 import { readTable } from '../files';
 import { nearestTowns, townKey } from '../places/gazetteer';
 import type { Importer, Point, ProducerRow } from '../rows';
-import { readPoint } from './coordinates';
+import { readPoint } from '../../../domain/catalogue/coordinates';
 
 const source = 'japan-municipalities';
 

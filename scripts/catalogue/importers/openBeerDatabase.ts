@@ -3,7 +3,7 @@ import { joinParts } from '../clean/text';
 import { groupBy } from '../collections';
 import { readTable } from '../files';
 import type { DrinkRow, Importer } from '../rows';
-import { readPoint } from './coordinates';
+import { readPoint } from '../../../domain/catalogue/coordinates';
 import { kindByName } from './kindByName';
 import { CATEGORY_OF_KIND, type Category } from '../../../domain/catalogue/kinds';
 

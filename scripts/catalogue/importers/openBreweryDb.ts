@@ -4,7 +4,7 @@ import { groupBy, mapDefined, unique } from '../collections';
 import { readTable } from '../files';
 import { namesATrade } from '../merge/names';
 import type { Importer } from '../rows';
-import { readPoint } from './coordinates';
+import { readPoint } from '../../../domain/catalogue/coordinates';
 import { kindByName } from './kindByName';
 import { faultInName } from './mappedName';
 

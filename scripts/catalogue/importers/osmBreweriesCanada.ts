@@ -3,7 +3,7 @@ import { joinParts } from '../clean/text';
 import { mapDefined } from '../collections';
 import { readTable } from '../files';
 import type { Importer } from '../rows';
-import { readPoint } from './coordinates';
+import { readPoint } from '../../../domain/catalogue/coordinates';
 import { kindByName } from './kindByName';
 import { faultInName } from './mappedName';
 

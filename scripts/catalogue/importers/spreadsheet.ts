@@ -12,7 +12,7 @@ import { countryCodeOf } from '../places/countries';
 import { townKey } from '../places/gazetteer';
 import type { Report } from '../report';
 import type { ProducerRow } from '../rows';
-import { readPoint } from './coordinates';
+import { readPoint } from '../../../domain/catalogue/coordinates';
 import { readSheet, type SheetRow } from './spreadsheetTable';
 
 const source = 'csv';

@@ -35,11 +35,13 @@ function isAt(venue: PlacedRow, row: PlacedRow): boolean {
   return vague && (inSameTown(venue, row) || !row.address || !venue.address);
 }
 
+export const hasVenue = ({ position, noVenue }: PlacedRow): boolean => !!position && !noVenue;
+
 /** Gathers one producer's rows by place. The first row of each has the best position. */
 export function groupVenues(rows: PlacedRow[]): NonEmpty<PlacedRow>[] {
   const vagueness = (row: PlacedRow) => (row.approximate ? (row.address ? 1 : 2) : 0);
   const located = rows
-    .filter(({ position, noVenue }) => position && !noVenue)
+    .filter(hasVenue)
     .sort((a, b) => vagueness(a) - vagueness(b) || byTrust(a, b));
   const venues: NonEmpty<PlacedRow>[] = [];
   for (const row of located) {

@@ -2,10 +2,10 @@ import { matchKey } from '../clean/text';
 import { unique } from '../collections';
 import { liesWithin } from '../regions/regionTree';
 import type { PlacedRow } from '../rows';
+import type { IdRequest } from './idBook';
 
 /** A record that has no id yet, and the keys to find or make one by. */
-export interface Draft<T> {
-  keys: string[];
+export interface Draft<T> extends IdRequest {
   record: Omit<T, 'id'>;
 }
 

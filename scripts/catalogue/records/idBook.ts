@@ -1,5 +1,12 @@
 import { hash } from 'node:crypto';
 
+export interface IdRequest {
+  /** The most lasting first, the most exact last. */
+  keys: string[];
+  /** The id to give if the record has none yet. */
+  wanted?: string;
+}
+
 const idFrom = (seed: string) => parseInt(hash('sha1', seed).slice(0, 12), 16).toString(36);
 
 function sharedKeys(keysOfRecords: string[][]): Set<string> {
@@ -22,8 +29,9 @@ export class IdBook {
   /** For each type of record, the id of each key. */
   constructor(readonly given: Record<string, Map<string, string>> = {}) {}
 
-  /** Takes the keys of each record of one type: the most lasting first, the most exact last. */
-  assign(type: string, keysOfRecords: string[][]): string[] {
+  /** Takes all the records of one type. */
+  assign(type: string, records: IdRequest[]): string[] {
+    const keysOfRecords = records.map(({ keys }) => keys);
     const given = (this.given[type] ??= new Map<string, string>());
     const shared = sharedKeys(keysOfRecords);
     const ownKeys = keysOfRecords.map((keys) =>
@@ -41,7 +49,7 @@ export class IdBook {
 
     const remembered = ownKeys.map((keys) => keys.map((key) => given.get(key)).find(take));
     return ownKeys.map((keys, at) => {
-      const id = remembered[at] ?? newId(`${type} ${keys[0]}`);
+      const id = remembered[at] ?? [records[at]!.wanted].find(take) ?? newId(`${type} ${keys[0]}`);
       for (const key of keys) given.set(key, id);
       return id;
     });

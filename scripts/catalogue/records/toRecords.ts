@@ -1,12 +1,11 @@
 import type { Drink, Producer, Venue } from '../../../domain/catalogue/records';
 import { withoutUndefined, type NonEmpty } from '../collections';
-import { groupVenues } from '../merge/groupVenues';
 import type { Report } from '../report';
 import type { PlacedRow } from '../rows';
 import type { Draft } from './draft';
 import { draftDrinks } from './draftDrinks';
 import { draftProducer } from './draftProducer';
-import { draftVenue } from './draftVenue';
+import { draftVenues } from './draftVenues';
 import type { IdBook } from './idBook';
 
 /** Makes each group of rows one producer, with its venues and drinks. */
@@ -21,9 +20,7 @@ export function toRecords(groups: NonEmpty<PlacedRow>[], book: IdBook, report: R
   const producers: Producer[] = withIds('producer', groups.map(draftProducer));
   const venues: Venue[] = withIds(
     'venue',
-    groups.flatMap((rows, at) =>
-      groupVenues(rows).map((venue) => draftVenue(venue, producers[at]!)),
-    ),
+    groups.flatMap((rows, at) => draftVenues(rows, producers[at]!)),
   );
   const drinks: Drink[] = withIds(
     'drink',

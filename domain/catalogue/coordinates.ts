@@ -1,5 +1,3 @@
-import type { Point } from '../rows';
-
 const NUMBER = String.raw`(\d+(?:\.\d*)?(?:E[+-]?\d+)?|\.\d+)`;
 const DEGREES = new RegExp(
   `^([NSEW+-]?)${NUMBER}(?:[°º](?:${NUMBER}['′’](?:${NUMBER}["″”])?)?)?([NSEW-]?)$`,
@@ -8,10 +6,11 @@ const DEGREES = new RegExp(
 /** Reads 44.5, "44,5", "−44.5", "44.5° S" and 44°30'00"S. No coordinate has a thousands mark. */
 function readDegrees(text: string, hemispheres: string): number | undefined {
   const plain = text
+    .replace(/[！-～]/g, (fullWidth) => fullWidth.normalize('NFKC'))
     .toUpperCase()
     .replace(/\s/g, '')
     .replaceAll(',', '.')
-    .replace(/[\p{Pd}−]/gu, '-')
+    .replace(/[\u2010-\u2015−]/g, '-')
     .replace(/^\((.*)\)$/, '-$1');
   const [, before = '', degrees, minutes = 0, seconds = 0, after = ''] = DEGREES.exec(plain) ?? [];
   const side = before + after;
@@ -20,7 +19,10 @@ function readDegrees(text: string, hemispheres: string): number | undefined {
   return /[SW-]/.test(side) ? -size : size;
 }
 
-export function readPoint(latText: string, lngText: string): Point | undefined {
+export function readPoint(
+  latText: string,
+  lngText: string,
+): { lat: number; lng: number } | undefined {
   const lat = readDegrees(latText, 'NS');
   const lng = readDegrees(lngText, 'EW');
   return lat === undefined || lng === undefined ? undefined : { lat, lng };

@@ -3,11 +3,12 @@ import type { Producer, Venue } from '../../../domain/catalogue/records';
 import { otherNames } from '../clean/text';
 import type { NonEmpty } from '../collections';
 import { kmApart, SAME_PREMISES_KM } from '../merge/evidence';
+import { groupVenues, hasVenue } from '../merge/groupVenues';
 import { bySeniority, byTrust } from '../merge/precedence';
 import type { PlacedRow } from '../rows';
 import { firstKnown, keysOf, narrowestRegion, provenance, type Draft } from './draft';
 
-export function draftVenue(group: NonEmpty<PlacedRow>, producer: Producer): Draft<Venue> {
+function draftVenue(group: NonEmpty<PlacedRow>, producer: Producer): Draft<Venue> {
   const [placed] = group;
   const { lat, lng } = placed.position!;
   const rows = [...group].sort(byTrust);
@@ -40,4 +41,13 @@ export function draftVenue(group: NonEmpty<PlacedRow>, producer: Producer): Draf
       ...provenance(rows),
     },
   };
+}
+
+/** The first venue shares its producer's id, which the packs then need not store twice. */
+export function draftVenues(rows: PlacedRow[], producer: Producer): Draft<Venue>[] {
+  const first = rows.find(hasVenue);
+  return groupVenues(rows).map((group) => ({
+    ...draftVenue(group, producer),
+    wanted: group.some((row) => row === first) ? producer.id : undefined,
+  }));
 }
