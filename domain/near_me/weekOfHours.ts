@@ -32,23 +32,42 @@ export const comingWeek = (hours: Hours, today: LocalDay): DayOfHours[] =>
     return { day, spans, inClosure: isClosedOn(hours, day) };
   });
 
-/** The seasons that do not hold today, for someone planning a later visit. */
+/** Days since 1970 of 1 January 2000, a year that has every date. */
+const LEAP_YEAR_START = 10_957;
+
+/** The parts of the year whose hours differ from today's, for someone planning a later visit. */
 export function otherSeasons(hours: Hours, today: LocalDay): SeasonOfHours[] {
-  const seasons = new Map<string, { season: Closure; spans: Span[] }>();
-  for (const span of hours.spans) {
-    if (!span.season || coversDay(span.season, today)) continue;
-    const key = span.season.from + span.season.to;
-    seasons.set(key, { season: span.season, spans: [...(seasons.get(key)?.spans ?? []), span] });
+  if (!hours.spans.some((span) => span.season)) return [];
+  const holdsOn = (day: LocalDay) => (span: Span) => !span.season || coversDay(span.season, day);
+  const patternOn = (day: LocalDay) => hours.spans.map(holdsOn(day)).join();
+
+  const parts: { pattern: string; first: LocalDay; last: LocalDay }[] = [];
+  for (let ahead = 0; ahead < 366; ahead++) {
+    const day = localDay(LEAP_YEAR_START + ahead);
+    if (isClosedOn(hours, day)) continue;
+    const pattern = patternOn(day);
+    const part = parts.at(-1);
+    if (part?.pattern === pattern) part.last = day;
+    else parts.push({ pattern, first: day, last: day });
   }
-  return [...seasons.values()]
-    .sort((a, b) => (a.season.from < b.season.from ? -1 : 1))
-    .map(({ season, spans }) => ({
-      season,
-      days: FROM_MONDAY.map((weekday) => ({
-        weekday,
-        spans: worthShowing(spans.filter((span) => span.day === weekday)),
-      })).filter((day) => day.spans.length > 0),
-    }));
+  if (parts.length > 1 && parts[0]!.pattern === parts.at(-1)!.pattern) {
+    const { last } = parts.shift()!;
+    parts.at(-1)!.last = last;
+  }
+
+  return parts
+    .filter(({ pattern }) => pattern !== patternOn(today))
+    .map(({ first, last }) => {
+      const spans = hours.spans.filter(holdsOn(first));
+      return {
+        season: { from: first.monthDay, to: last.monthDay },
+        days: FROM_MONDAY.map((weekday) => ({
+          weekday,
+          spans: worthShowing(spans.filter((span) => span.day === weekday)),
+        })).filter((day) => day.spans.length > 0),
+      };
+    })
+    .filter(({ days }) => days.length > 0);
 }
 
 /** The yearly closures, and the dated ones that are not over. */
