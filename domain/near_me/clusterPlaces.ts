@@ -6,10 +6,7 @@ import { isInView, MAX_ZOOM, WORLD_POINTS, type Viewport } from './viewport';
 export interface Pin extends LatLng {
   /** Differs whenever the pin stands for other places. */
   id: string;
-  count: number;
-  /** The place, when the pin stands for just one. */
-  place?: Place;
-  places(): Place[];
+  places: Place[];
 }
 
 /** Each marker is a native view and a bitmap, and more than this makes a phone's map stutter. */
@@ -42,12 +39,11 @@ export function clusterPlaces(places: Place[], zoom: number): Pin[] {
     if (!('cluster_id' in properties)) {
       const { key, lat, lng } = properties;
       const id = `${typeof key}:${key}`;
-      return { id, lat, lng, count: 1, place: properties, places: () => [properties] };
+      return { id, lat, lng, places: [properties] };
     }
     const [lng = 0, lat = 0] = geometry.coordinates;
-    const { cluster_id: clusterId, point_count: count } = properties;
-    const leaves = () => clusters.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties);
-    return { id: `${count}@${lat},${lng}`, lat, lng, count, places: leaves };
+    const members = clusters.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties);
+    return { id: `${members.length}@${lat},${lng}`, lat, lng, places: members };
   });
 }
 
@@ -59,5 +55,6 @@ export function pinsInView(pins: Pin[], view: Viewport): Pin[] {
 }
 
 /** Zooming in would not part these, so tapping their pin lists them. */
-export const isOneSpot = (pin: Pin) =>
-  pin.places().every((place) => distanceKm(pin, place) <= ONE_SPOT_KM);
+export const isOneSpot = (pin: Pin, zoom: number) =>
+  clusterZoom(zoom) === MAX_ZOOM ||
+  pin.places.every((place) => distanceKm(pin, place) <= ONE_SPOT_KM);

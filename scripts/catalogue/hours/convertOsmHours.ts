@@ -19,6 +19,9 @@ function asRules(text: string): Hours | undefined {
   if (spans.every((span) => span.unsure && span.open === span.close) && closures.length === 0) {
     return undefined;
   }
+  // The package shuts calendar days where we shut whole nights, so the two would differ.
+  const overnight = rules.overnight || spans.some(({ open, close }) => close !== '00:00' && close <= open);
+  if (overnight && rules.datedClosures.length > 0) return undefined;
   const allClosures = [...closures, ...rules.datedClosures];
   return hoursSchema.safeParse({
     spans,

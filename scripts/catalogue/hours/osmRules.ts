@@ -9,6 +9,8 @@ export interface OsmRules {
   yearly: OpeningHours;
   /** The yearly part in standard spelling, without its comments. */
   selectors: string;
+  /** Whether any rule runs into the next day, even one that a later rule overrides. */
+  overnight: boolean;
   comments: string[];
   datedClosures: Closure[];
   publicHolidays: Hours['publicHolidays'];
@@ -28,6 +30,12 @@ const LAST_DATED_CLOSURE =
 const MOVING = /\d{4}|[[/]|\bdays?\b|easter|week|SH|sunrise|sunset|dawn|dusk/;
 
 const parse = (text: string) => new OpeningHours(text, ANY_PLACE);
+
+const isOvernight = (selectors: string) =>
+  /\d\+/.test(selectors) ||
+  [...selectors.matchAll(/(\d\d:\d\d)-(\d\d:\d\d)/g)].some(
+    ([, open, close]) => close! <= open! || close! > '24:00',
+  );
 
 function holidayRule(selectors: string): Hours['publicHolidays'] {
   const [, rule, ...others] = selectors.split('PH');
@@ -79,6 +87,7 @@ export function readOsmRules(text: string): OsmRules | undefined {
   return {
     yearly: yearly === standard ? whole : parse(yearly),
     selectors,
+    overnight: isOvernight(selectors),
     comments: [...new Set(standard.match(COMMENT))].map((comment) => comment.slice(1, -1)),
     datedClosures,
     publicHolidays: holidayRule(selectors),

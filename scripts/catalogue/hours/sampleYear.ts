@@ -77,7 +77,7 @@ export function sampleYear(rules: OsmRules) {
   let year = sample(periodsOf(rules.selectors, [0]));
   const touchesMidnight = ({ open, close }: Span) => open === MIDNIGHT || close <= open;
   // Hours past midnight make the days on both sides of a change differ from their neighbours.
-  if (year.some(({ week }) => week.some(touchesMidnight))) {
+  if (rules.overnight || year.some(({ week }) => week.some(touchesMidnight))) {
     year = sample(periodsOf(rules.selectors, [-1, 0, 1]));
   }
 

@@ -35,6 +35,8 @@ const LAYERS = { user: 0, pin: 1, selected: 2 };
 /** Google's logo, at the foot of its map, must stay in sight. */
 const LOGO_HEIGHT = 36;
 
+const onlyPlace = ({ places }: Pin) => (places.length === 1 ? places[0] : undefined);
+
 export function NearbyMap(props: Props) {
   const { size, townsIn, onLoad, origin, km, nearby, describe, empty, onOpen } = props;
   const { centre, fix } = origin;
@@ -49,14 +51,16 @@ export function NearbyMap(props: Props) {
 
   function press(pin: Pin) {
     haptics.select();
-    setTapped(pin.place);
-    if (pin.place) return;
-    if (isOneSpot(pin)) setSpot(placesOf(pin));
-    else camera.goTo(cameraInto(pin, pin.places(), view));
+    setTapped(onlyPlace(pin));
+    if (onlyPlace(pin)) return;
+    if (isOneSpot(pin, view.zoom)) setSpot(placesOf(pin));
+    else camera.goTo(cameraInto(pin, pin.places, view));
   }
 
   const markers = pins.map(({ pin, open }): MapMarker => {
-    const { id, lat, lng, place, count } = pin;
+    const { id, lat, lng } = pin;
+    const place = onlyPlace(pin);
+    const count = pin.places.length;
     const isSelected = !!place && place === selected;
     return {
       id: `${id}/${open}/${isSelected}`,

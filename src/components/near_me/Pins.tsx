@@ -6,11 +6,11 @@ import { mapColors } from '../../theme/map';
 import { Text } from '../common';
 
 const GLYPHS: Record<ProducerKind, GlyphName> = {
-  winery: 'fruit-grapes',
+  winery: 'glass-wine',
   brewery: 'glass-mug-variant',
   distillery: 'liquor',
-  sake_brewery: 'rice',
-  meadery: 'bee',
+  sake_brewery: 'cup',
+  meadery: 'beehive-outline',
   cidery: 'food-apple',
   other: 'storefront',
 };

@@ -15,8 +15,8 @@ export function usePins({ matches, unknown }: Nearby, view: Viewport) {
   const unsure = useMemo(() => new Set(unknown), [unknown]);
   const all = useMemo(() => clusterPlaces(places, zoom), [places, zoom]);
   const placesOf = (pin: Pin): Nearby => ({
-    matches: pin.places().filter((place) => !unsure.has(place)),
-    unknown: pin.places().filter((place) => unsure.has(place)),
+    matches: pin.places.filter((place) => !unsure.has(place)),
+    unknown: pin.places.filter((place) => unsure.has(place)),
   });
   return {
     pins: pinsInView(all, view).map((pin) => ({
