@@ -1,10 +1,12 @@
 import type { Catalogue, Venue } from '../catalogue/records';
 import { MAX_PACK_BYTES, type PackFiles } from '../catalogue/tables';
+import { packColumn } from './numberColumn';
 import {
   packHours,
   PLACES_DIRECTORY,
   PLACES_VERSION,
   placesPackName,
+  SOUTH_POLE,
   STEPS_PER_DEGREE,
   type PackedStrip,
   type PlacesDirectory,
@@ -44,31 +46,33 @@ export function buildPlaceIndex(ordered: Catalogue): PackFiles {
   const strips: PlacesDirectory['strips'] = [];
   const files: string[][] = [];
 
+  const producerOrdinalOf = (venue: Venue) => producerOrdinals.get(venue.producerId) ?? -1;
+
+  function traitsOf(venue: Venue): Traits {
+    const producer = ordered.producers[producerOrdinalOf(venue)];
+    return {
+      kind: producer?.kind ?? 'other',
+      categories: producer?.categories ?? [],
+      timeZone: venue.timeZone,
+      approximate: venue.approximate || undefined,
+      retired: venue.retired || undefined,
+      producerRetired: producer?.retired || undefined,
+    };
+  }
+
   function packStrip(rows: Row[], west: number): string {
-    const strip: PackedStrip = { lat: [], lng: [], venue: [], producer: [], traits: [], hours: [] };
     const northwards = [...rows].sort((a, b) => a.lat - b.lat || a.ordinal - b.ordinal);
-    northwards.forEach(({ venue, ordinal, lat, lng }, row) => {
-      const producerOrdinal = producerOrdinals.get(venue.producerId) ?? -1;
-      const producer = ordered.producers[producerOrdinal];
-      strip.lat.push(lat - (northwards[row - 1]?.lat ?? 0));
-      strip.lng.push(lng - west);
-      strip.venue.push(ordinal);
-      strip.producer.push(producerOrdinal);
-      strip.traits.push(
-        traits.numberOf({
-          kind: producer?.kind ?? 'other',
-          categories: producer?.categories ?? [],
-          timeZone: venue.timeZone,
-          approximate: venue.approximate || undefined,
-          retired: venue.retired || undefined,
-          producerRetired: producer?.retired || undefined,
-        }),
-      );
-      if (venue.hours) {
-        const supplier = venue.hoursSupplied ? suppliers.numberOf(venue.hoursSupplied) : -1;
-        strip.hours.push(packHours(row, supplier, venue.hours));
-      }
-    });
+    const column = (cell: (row: Row) => number) => packColumn(northwards.map(cell));
+    const strip: PackedStrip = {
+      lat: column(({ lat }) => lat - SOUTH_POLE),
+      lng: column(({ lng }) => lng - west),
+      venue: column(({ ordinal }) => ordinal),
+      producer: column(({ venue }) => producerOrdinalOf(venue) + 1),
+      traits: column(({ venue }) => traits.numberOf(traitsOf(venue))),
+      hours: northwards.flatMap(({ venue: { hours, hoursSupplied } }, row) =>
+        hours ? [packHours(row, hoursSupplied ? suppliers.numberOf(hoursSupplied) : -1, hours)] : [],
+      ),
+    };
     return JSON.stringify(strip);
   }
 

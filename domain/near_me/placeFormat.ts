@@ -8,6 +8,7 @@ export const placesPackName = (file: number) => `places-${file}`;
 
 /** Positions are kept to five decimals, about a metre. */
 export const STEPS_PER_DEGREE = 1e5;
+export const SOUTH_POLE = -90 * STEPS_PER_DEGREE;
 
 /** Venues lie in strips from pole to pole, and each pack holds a few neighbouring strips. */
 export interface PlacesDirectory {
@@ -27,15 +28,16 @@ export interface Traits {
   producerRetired?: boolean;
 }
 
-/** Columns with a row a venue, from south to north. */
+/** Number columns with a row a venue, from south to north. */
 export interface PackedStrip {
-  /** Steps north of the row before. */
-  lat: number[];
+  /** Steps north of the south pole. */
+  lat: string;
   /** Steps east of the strip's western edge. */
-  lng: number[];
-  venue: number[];
-  producer: number[];
-  traits: number[];
+  lng: string;
+  venue: string;
+  /** One more than its ordinal, or 0 where it is not packed. */
+  producer: string;
+  traits: string;
   hours: PackedHours[];
 }
 

@@ -2,10 +2,12 @@ import type { Category, ProducerKind } from '../catalogue/kinds';
 import type { Venue } from '../catalogue/records';
 import type { CatalogueTables } from '../catalogue/tables';
 import { unitVector, type LatLng } from './geo';
+import { unpackColumn } from './numberColumn';
 import {
   PLACES_DIRECTORY,
   PLACES_VERSION,
   placesPackName,
+  SOUTH_POLE,
   STEPS_PER_DEGREE,
   unpackHours,
   type PackedStrip,
@@ -99,17 +101,19 @@ export function openStrips(tables: CatalogueTables): Strip[] {
 
   function unpack(strip: PackedStrip, west: number) {
     const listed: Place[] = [];
-    let north = 0;
-    const all = strip.venue.map((key, row) => {
-      north += strip.lat[row]!;
+    const lats = unpackColumn(strip.lat);
+    const lngs = unpackColumn(strip.lng);
+    const producers = unpackColumn(strip.producer);
+    const traitNumbers = unpackColumn(strip.traits);
+    const all = unpackColumn(strip.venue).map((key, row) => {
       const at = {
-        lat: north / STEPS_PER_DEGREE,
-        lng: (west + strip.lng[row]!) / STEPS_PER_DEGREE,
+        lat: (SOUTH_POLE + lats[row]!) / STEPS_PER_DEGREE,
+        lng: (west + lngs[row]!) / STEPS_PER_DEGREE,
       };
-      const packed = directory.traits[strip.traits[row]!]!;
-      const edit = editedProducers.get(strip.producer[row]!);
+      const packed = directory.traits[traitNumbers[row]!]!;
+      const edit = editedProducers.get(producers[row]!);
       const traits = edit ? { ...packed, ...edit } : packed;
-      const place = makePlace(key, strip.producer[row]!, at, traits);
+      const place = makePlace(key, producers[row]!, at, traits);
       if (!traits.retired && !traits.producerRetired && !edited.find(key)) listed.push(place);
       return place;
     });
@@ -123,6 +127,7 @@ export function openStrips(tables: CatalogueTables): Strip[] {
 
   const packedStrips = directory.strips.map(({ west, east, file, at }): Strip => {
     let places: ReturnType<typeof unpack> | undefined;
+    let keys: number[] | undefined;
     const read = () =>
       (files[file] ??= JSON.parse(tables.readPack(placesPackName(file))) as PackedStrip[])[at]!;
     const open = () => (places ??= unpack(read(), west));
@@ -131,7 +136,7 @@ export function openStrips(tables: CatalogueTables): Strip[] {
       halfWidth: (east - west + 1) / 2 / STEPS_PER_DEGREE,
       listed: () => open().listed,
       find(key) {
-        const row = typeof key === 'number' ? read().venue.indexOf(key) : -1;
+        const row = typeof key === 'number' ? (keys ??= unpackColumn(read().venue)).indexOf(key) : -1;
         return row < 0 ? undefined : open().all[row];
       },
     };

@@ -14,8 +14,9 @@ function asText(text: string): Hours {
 
 function asRules(text: string): Hours | undefined {
   const rules = readOsmRules(text);
-  if (!rules) return undefined;
-  const { spans, closures, byAppointment } = sampleYear(rules);
+  const year = rules && sampleYear(rules);
+  if (!rules || !year) return undefined;
+  const { spans, closures, byAppointment } = year;
   if (spans.every((span) => span.unsure && span.open === span.close) && closures.length === 0) {
     return undefined;
   }

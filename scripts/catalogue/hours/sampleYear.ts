@@ -1,7 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import type OpeningHours from 'opening_hours';
 import type { Closure, Span } from '../../../domain/near_me/hours';
 import type { OsmRules } from './osmRules';
-import { datesIn, periodsOf, runsOf, type Period } from './yearPeriods';
+import { datesBesideLeapDay, datesIn, periodsOf, runsOf, type Period } from './yearPeriods';
 
 type DaySpan = Pick<Span, 'open' | 'close' | 'unsure'>;
 
@@ -67,7 +68,8 @@ const isOtherwiseByAppointment = (week: Span[]) =>
 
 /**
  * Asks the package about each weekday in each part of the year, so that its reading of the rules
- * (which override and add to each other in many ways) is the only one.
+ * (which override and add to each other in many ways) is the only one. Gives nothing for hours
+ * that differ in leap years.
  */
 export function sampleYear(rules: OsmRules) {
   const spansOn = spanReader(rules);
@@ -79,6 +81,11 @@ export function sampleYear(rules: OsmRules) {
   // Hours past midnight make the days on both sides of a change differ from their neighbours.
   if (rules.overnight || year.some(({ week }) => week.some(touchesMidnight))) {
     year = sample(periodsOf(rules.selectors, [-1, 0, 1]));
+    const holdsEveryYear = (period: (typeof year)[number]) =>
+      datesBesideLeapDay(period).every((date) =>
+        isDeepStrictEqual(spansOn(date), period.week.filter(({ day }) => day === date.getDay())),
+      );
+    if (year.length > 1 && !year.every(holdsEveryYear)) return undefined;
   }
 
   const trading = year.filter(({ week }) => week.length > 0);

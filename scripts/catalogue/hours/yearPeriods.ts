@@ -57,6 +57,15 @@ export function datesIn({ first, last }: Period): Date[] {
   return [...dates.values()].sort((a, b) => a.getDay() - b.getDay());
 }
 
+/** Every date of the period that has a leap day beside it in some years only. */
+export function datesBesideLeapDay({ first, last }: Period): Date[] {
+  return LEAP_YEAR.slice(first, last + 1)
+    .filter(({ name }) => name === '02-28' || name === '03-01')
+    .flatMap(({ month, day }) =>
+      Array.from({ length: CALENDAR_CYCLE }, (_, years) => new Date(FIRST_YEAR + years, month, day)),
+    );
+}
+
 /** Joins periods that touch, over the new year too, and names their ends as `MM-DD`. */
 export function runsOf(periods: Period[]): { from: string; to: string }[] {
   const runs: Period[] = [];

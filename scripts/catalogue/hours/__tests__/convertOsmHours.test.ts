@@ -33,6 +33,8 @@ test.each([
   'sunrise-sunset',
   'easter-Oct 15 10:00-17:00',
   'week 10-20/2 Sa 10:00-17:00',
+  '18:00-02:00; 2027 Aug 01-2027 Aug 15 off',
+  '10:00-15:00 "call first" || Nov-Feb 00:00-24:00',
   '<script>alert(1)</script>',
 ])('keeps as text what our hours cannot hold: %s', (text) => {
   expect(convertOsmHours(text)).toEqual({ spans: [], remark: text });
