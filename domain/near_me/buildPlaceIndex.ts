@@ -70,7 +70,9 @@ export function buildPlaceIndex(ordered: Catalogue): PackFiles {
       producer: column(({ venue }) => producerOrdinalOf(venue) + 1),
       traits: column(({ venue }) => traits.numberOf(traitsOf(venue))),
       hours: northwards.flatMap(({ venue: { hours, hoursSupplied } }, row) =>
-        hours ? [packHours(row, hoursSupplied ? suppliers.numberOf(hoursSupplied) : -1, hours)] : [],
+        hours
+          ? [packHours(row, hoursSupplied ? suppliers.numberOf(hoursSupplied) : -1, hours)]
+          : [],
       ),
     };
     return JSON.stringify(strip);

@@ -42,7 +42,9 @@ export function clusterPlaces(places: Place[], zoom: number): Pin[] {
       return { id, lat, lng, places: [properties] };
     }
     const [lng = 0, lat = 0] = geometry.coordinates;
-    const members = clusters.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties);
+    const members = clusters
+      .getLeaves(properties.cluster_id, Infinity)
+      .map((leaf) => leaf.properties);
     return { id: `${members.length}@${lat},${lng}`, lat, lng, places: members };
   });
 }

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
 const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
-const monthDay = z
-  .string()
-  .regex(/^(?!02-3|(0[469]|11)-31)(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/);
+const monthDay = z.string().regex(/^(?!02-3|(0[469]|11)-31)(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/);
 
 /** Day 0 is Sunday. A close at or before the open falls on the next day. */
 export const spanSchema = z.object({

@@ -20,7 +20,7 @@ export function packColumn(numbers: number[]): string {
 export function unpackColumn(text: string): number[] {
   const width = Number(text[0]);
   const numbers: number[] = [];
-  for (let at = 1; at < text.length; ) {
+  for (let at = 1; at < text.length;) {
     let number = 0;
     for (const end = at + width; at < end; at++) {
       const code = text.charCodeAt(at);

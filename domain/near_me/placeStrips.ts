@@ -110,10 +110,11 @@ export function openStrips(tables: CatalogueTables): Strip[] {
         lat: (SOUTH_POLE + lats[row]!) / STEPS_PER_DEGREE,
         lng: (west + lngs[row]!) / STEPS_PER_DEGREE,
       };
+      const producer = producers[row]! - 1;
       const packed = directory.traits[traitNumbers[row]!]!;
-      const edit = editedProducers.get(producers[row]!);
+      const edit = editedProducers.get(producer);
       const traits = edit ? { ...packed, ...edit } : packed;
-      const place = makePlace(key, producers[row]!, at, traits);
+      const place = makePlace(key, producer, at, traits);
       if (!traits.retired && !traits.producerRetired && !edited.find(key)) listed.push(place);
       return place;
     });
@@ -136,7 +137,8 @@ export function openStrips(tables: CatalogueTables): Strip[] {
       halfWidth: (east - west + 1) / 2 / STEPS_PER_DEGREE,
       listed: () => open().listed,
       find(key) {
-        const row = typeof key === 'number' ? (keys ??= unpackColumn(read().venue)).indexOf(key) : -1;
+        const row =
+          typeof key === 'number' ? (keys ??= unpackColumn(read().venue)).indexOf(key) : -1;
         return row < 0 ? undefined : open().all[row];
       },
     };

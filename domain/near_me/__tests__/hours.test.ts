@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { DAY, MINUTE, utcDate } from '../../time';
+import { DAY, utcDate } from '../../time';
 import { statusReader } from '../findNearby';
 import { hoursSchema, type Closure, type Hours } from '../hours';
 import { clockAt, clockAtWallMinutes, localDay, minutesOf, timeOf } from '../localClock';
@@ -13,7 +13,8 @@ const dayOf = (date: string) => localDay(Date.parse(date) / DAY);
 /** The status in a few words, at a time in UTC. */
 function said(hours: Hours | undefined, utc: string, timeZone = 'UTC'): string {
   const status = statusReader(Date.parse(`${utc}Z`))({ hours, timeZone });
-  if (status.kind === 'open') return `${status.closesSoon ? 'closing' : 'open'} ${status.until ?? 'on'}`;
+  if (status.kind === 'open')
+    return `${status.closesSoon ? 'closing' : 'open'} ${status.until ?? 'on'}`;
   if (!('opens' in status) || !status.opens) return status.kind;
   return `${status.kind} till ${utcDate(status.opens.day * DAY)} ${status.opens.time}`;
 }
@@ -78,7 +79,10 @@ describe('status', () => {
   });
 
   test('a closure shuts both its end days, every year or once', () => {
-    const closed = (from: string, to: string) => ({ spans: daily('10:00', '17:00'), closures: [{ from, to }] });
+    const closed = (from: string, to: string) => ({
+      spans: daily('10:00', '17:00'),
+      closures: [{ from, to }],
+    });
     expect(said(closed('09-20', '10-03'), '2027-09-25T12:00')).toBe('closed till 2027-10-04 10:00');
     expect(said(closed('09-20', '10-03'), '2029-09-19T17:00')).toBe('closed till 2029-10-04 10:00');
     expect(said(closed('12-24', '01-06'), '2028-01-06T12:00')).toBe('closed till 2028-01-07 10:00');
@@ -122,14 +126,22 @@ describe('status', () => {
     const firstDay = dayOf('2027-12-20').number;
     const dateOf = (day: number) => utcDate((firstDay + day) * DAY).slice(5);
     const time = fc.nat(47).map((halves) => timeOf(halves * 30));
-    const dates = fc.tuple(fc.nat(20), fc.nat(9)).map(([from, days]) => ({ from: dateOf(from), to: dateOf(from + days) }));
-    const span = fc.record({ day: fc.nat(6), open: time, close: time, season: fc.option(dates, { nil: undefined, freq: 2 }) });
+    const dates = fc
+      .tuple(fc.nat(20), fc.nat(9))
+      .map(([from, days]) => ({ from: dateOf(from), to: dateOf(from + days) }));
+    const span = fc.record({
+      day: fc.nat(6),
+      open: time,
+      close: time,
+      season: fc.option(dates, { nil: undefined, freq: 2 }),
+    });
     const anyHours = fc.record({
       spans: fc.array(span, { minLength: 1, maxLength: 12 }),
       closures: fc.array(dates, { maxLength: 2 }),
     });
     const calendar = Array.from({ length: 40 }, (_, day) => dateOf(day));
-    const covers = ({ from, to }: Closure, day: number) => calendar.indexOf(from) <= day && day <= calendar.indexOf(to);
+    const covers = ({ from, to }: Closure, day: number) =>
+      calendar.indexOf(from) <= day && day <= calendar.indexOf(to);
 
     const property = fc.property(anyHours, fc.integer({ min: 48, max: 48 * 25 }), (hours, now) => {
       const open: boolean[] = [];
@@ -149,9 +161,12 @@ describe('status', () => {
       const changesAt = timeOf(change * 30);
 
       expect(status.kind).toBe(open[now] ? 'open' : 'closed');
-      if (status.kind === 'open') expect(status.until).toBe(change - now > 48 ? undefined : changesAt);
+      if (status.kind === 'open')
+        expect(status.until).toBe(change - now > 48 ? undefined : changesAt);
       if (open[change]) {
-        expect(status).toMatchObject({ opens: { day: firstDay + Math.floor(change / 48), time: changesAt } });
+        expect(status).toMatchObject({
+          opens: { day: firstDay + Math.floor(change / 48), time: changesAt },
+        });
       }
     });
     fc.assert(property, { numRuns: 300 });
@@ -180,7 +195,9 @@ describe("a venue's week", () => {
     const week = comingWeek(hours, today);
     expect(week.map(({ day }) => day.weekday)).toEqual([6, 0, 1, 2, 3, 4, 5]);
     expect(week.slice(1, 3).map(closes)).toEqual(['12:30,18:00', '12:30,20:00']);
-    expect(week.filter(({ inClosure }) => inClosure).map(({ day }) => day.date)).toEqual(['2027-06-08']);
+    expect(week.filter(({ inClosure }) => inClosure).map(({ day }) => day.date)).toEqual([
+      '2027-06-08',
+    ]);
   });
 
   test('another season is listed whole, with the hours that hold all year', () => {
@@ -196,13 +213,30 @@ describe("a venue's week", () => {
 
 describe('entering hours', () => {
   test('reads times as people type them', () => {
-    const typed = ['9', '930', ' 09:30', '9.30', '9h30', '9h', '5pm', '12 a.m.', '12:15 PM', '24:00', '９：３０'];
-    expect(typed.map(readTypedTime).join(' ')).toBe('09:00 09:30 09:30 09:30 09:30 09:00 17:00 00:00 12:15 00:00 09:30');
+    const typed = [
+      '9',
+      '930',
+      ' 09:30',
+      '9.30',
+      '9h30',
+      '9h',
+      '5pm',
+      '12 a.m.',
+      '12:15 PM',
+      '24:00',
+      '９：３０',
+    ];
+    expect(typed.map(readTypedTime).join(' ')).toBe(
+      '09:00 09:30 09:30 09:30 09:30 09:00 17:00 00:00 12:15 00:00 09:30',
+    );
   });
 
-  test.each(['', '25', '24:01', '9:60', '9:3', '13pm', '0am', 'noon', '-1'])('refuses the time "%s"', (text) => {
-    expect(readTypedTime(text)).toBeUndefined();
-  });
+  test.each(['', '25', '24:01', '9:60', '9:3', '13pm', '0am', 'noon', '-1'])(
+    'refuses the time "%s"',
+    (text) => {
+      expect(readTypedTime(text)).toBeUndefined();
+    },
+  );
 
   test.each([
     { spans: [{ day: 7, open: '10:00', close: '17:00' }] },

@@ -3,21 +3,45 @@ import { clusterPlaces, clusterZoom, isOneSpot, MAX_PINS, pinsInView } from '../
 import { distanceKm, wrapLongitude, type LatLng } from '../geo';
 import { openPlaces } from '../openPlaces';
 import { townLabels } from '../townLabels';
-import { cameraAround, cameraInto, hasLeftCircle, isInView, kmPerPoint, MAX_ZOOM } from '../viewport';
+import {
+  cameraAround,
+  cameraInto,
+  hasLeftCircle,
+  isInView,
+  kmPerPoint,
+  MAX_ZOOM,
+} from '../viewport';
 import { tablesOf, venue } from './venues';
 
 const PHONE = { width: 390, height: 640 };
 const BEAUNE = { lat: 47.024, lng: 4.839 };
 const TAVEUNI = { lat: -16.8, lng: 179.98 };
 
-const viewAround = (centre: LatLng, km: number) => ({ ...cameraAround(centre, km, PHONE), ...PHONE });
+const viewAround = (centre: LatLng, km: number) => ({
+  ...cameraAround(centre, km, PHONE),
+  ...PHONE,
+});
 const placesAt = (points: LatLng[]) =>
-  openPlaces(tablesOf({ venues: points.map(({ lat, lng }, at) => venue(`v${at}`, lat, lng)) })).within(points[0]!, 100);
+  openPlaces(
+    tablesOf({ venues: points.map(({ lat, lng }, at) => venue(`v${at}`, lat, lng)) }),
+  ).within(points[0]!, 100);
 
 /** Points from a metre to a few kilometres apart. */
 const scattered = fc
-  .tuple(fc.constantFrom(BEAUNE, TAVEUNI, { lat: 78.2, lng: 15.6 }), fc.array(fc.tuple(fc.nat(50), fc.nat(50), fc.constantFrom(1e-5, 1e-4, 1e-3)), { minLength: 1, maxLength: 40, size: 'max' }))
-  .map(([{ lat, lng }, steps]) => steps.map(([north, east, step]) => ({ lat: lat + north * step, lng: wrapLongitude(lng + east * step) })));
+  .tuple(
+    fc.constantFrom(BEAUNE, TAVEUNI, { lat: 78.2, lng: 15.6 }),
+    fc.array(fc.tuple(fc.nat(50), fc.nat(50), fc.constantFrom(1e-5, 1e-4, 1e-3)), {
+      minLength: 1,
+      maxLength: 40,
+      size: 'max',
+    }),
+  )
+  .map(([{ lat, lng }, steps]) =>
+    steps.map(([north, east, step]) => ({
+      lat: lat + north * step,
+      lng: wrapLongitude(lng + east * step),
+    })),
+  );
 
 describe('the camera', () => {
   test('stays local across the 180th meridian', () => {
@@ -45,12 +69,16 @@ describe('the camera', () => {
 
 describe('pins', () => {
   test('hold every place exactly once, at every zoom', () => {
-    const property = fc.property(scattered, fc.integer({ min: 3, max: MAX_ZOOM }), (points, zoom) => {
-      const pins = clusterPlaces(placesAt(points), zoom);
-      const keys = pins.flatMap((pin) => pin.places.map(({ key }) => Number(key)));
-      expect(keys.sort((a, b) => a - b)).toEqual([...points.keys()]);
-      expect(new Set(pins.map(({ id }) => id)).size).toBe(pins.length);
-    });
+    const property = fc.property(
+      scattered,
+      fc.integer({ min: 3, max: MAX_ZOOM }),
+      (points, zoom) => {
+        const pins = clusterPlaces(placesAt(points), zoom);
+        const keys = pins.flatMap((pin) => pin.places.map(({ key }) => Number(key)));
+        expect(keys.sort((a, b) => a - b)).toEqual([...points.keys()]);
+        expect(new Set(pins.map(({ id }) => id)).size).toBe(pins.length);
+      },
+    );
     fc.assert(property, { numRuns: 60 });
   });
 
@@ -77,7 +105,10 @@ describe('pins', () => {
   });
 
   test('are never more than a phone can draw', () => {
-    const grid = Array.from({ length: 900 }, (_, at) => ({ lat: (Math.floor(at / 30) - 15) / 100, lng: ((at % 30) - 15) / 100 }));
+    const grid = Array.from({ length: 900 }, (_, at) => ({
+      lat: (Math.floor(at / 30) - 15) / 100,
+      lng: ((at % 30) - 15) / 100,
+    }));
     const view = { lat: 0, lng: 0, zoom: 13, width: 1000, height: 1300 };
     expect(pinsInView(clusterPlaces(placesAt(grid), 13), view)).toHaveLength(MAX_PINS);
   });

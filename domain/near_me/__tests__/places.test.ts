@@ -14,7 +14,8 @@ import type { Place } from '../placeStrips';
 import { locateRegion } from '../regionCentres';
 import { daily, producer, region, tablesOf, venue } from './venues';
 
-const idsOf = (tables: CatalogueTables, places: Place[]) => places.map((place) => summaryOfPlace(tables, place).id);
+const idsOf = (tables: CatalogueTables, places: Place[]) =>
+  places.map((place) => summaryOfPlace(tables, place).id);
 const idsWithin = (tables: CatalogueTables, centre: LatLng, km: number) =>
   idsOf(tables, openPlaces(tables).within(centre, km));
 
@@ -30,7 +31,9 @@ describe('the position index', () => {
   );
   const venues = fc.sample(anywhere, 1300).map(({ lat, lng }, at) => venue(`v${at}`, lat, lng));
   const packed = 1200;
-  const world = openPlaces(tablesOf({ venues: venues.slice(0, packed) }, { venues: venues.slice(packed) }));
+  const world = openPlaces(
+    tablesOf({ venues: venues.slice(0, packed) }, { venues: venues.slice(packed) }),
+  );
   const numberOf = ({ key }: Place) => (typeof key === 'number' ? key : Number(key.slice(1)));
   const CENTIMETRE = 1e-5;
 
@@ -41,15 +44,27 @@ describe('the position index', () => {
       const found = world.within(centre, km).map(numberOf);
       const scanned = [...distances.keys()].filter((at) => distances[at]! <= km);
       expect([...found].sort((a, b) => a - b).join()).toBe(scanned.join());
-      expect(found.slice(1).every((at, before) => distances[at]! > distances[found[before]!]! - CENTIMETRE)).toBe(true);
+      expect(
+        found
+          .slice(1)
+          .every((at, before) => distances[at]! > distances[found[before]!]! - CENTIMETRE),
+      ).toBe(true);
     });
-    fc.assert(property, { numRuns: 150, examples: [[{ lat: 90, lng: 0 }, 50], [{ lat: -16.5, lng: -180 }, 25]] });
+    fc.assert(property, {
+      numRuns: 150,
+      examples: [
+        [{ lat: 90, lng: 0 }, 50],
+        [{ lat: -16.5, lng: -180 }, 25],
+      ],
+    });
   });
 
   test('finds the same nearest wanted venue as a scan, however far it is', () => {
     const property = fc.property(anywhere, fc.constantFrom(7, 90, 700), (centre, oneIn) => {
       const nearest = world.nearest(centre, (place) => numberOf(place) % oneIn === 0)!;
-      const scanned = venues.filter((_, at) => at % oneIn === 0).map((each) => distanceKm(centre, each));
+      const scanned = venues
+        .filter((_, at) => at % oneIn === 0)
+        .map((each) => distanceKm(centre, each));
       expect(distanceKm(centre, nearest)).toBeCloseTo(Math.min(...scanned), 3);
     });
     fc.assert(property);
@@ -66,29 +81,56 @@ describe('the position index', () => {
     const tables = tablesOf(
       {
         producers: [producer('maker'), producer('gone')],
-        venues: [venue('stays', 47, 4), venue('moves', 47.01, 4), venue('closes', 47.02, 4), venue('orphan', 47.03, 4, { producerId: 'gone' })],
+        venues: [
+          venue('stays', 47, 4),
+          venue('moves', 47.01, 4),
+          venue('closes', 47.02, 4),
+          venue('orphan', 47.03, 4, { producerId: 'gone' }),
+        ],
       },
       {
         producers: [producer('gone', { retired: true }), producer('maker', { kind: 'cidery' })],
-        venues: [venue('moves', 10, 10), venue('closes', 47.02, 4, { retired: true }), venue('new', 47.04, 4)],
+        venues: [
+          venue('moves', 10, 10),
+          venue('closes', 47.02, 4, { retired: true }),
+          venue('new', 47.04, 4),
+        ],
       },
     );
     expect(idsWithin(tables, { lat: 47, lng: 4 }, 25)).toEqual(['stays', 'new']);
     expect(idsWithin(tables, { lat: 10, lng: 10 }, 5)).toEqual(['moves']);
-    expect(openPlaces(tables).within({ lat: 47, lng: 4 }, 25).map(({ kind }) => kind)).toEqual(['cidery', 'cidery']);
+    expect(
+      openPlaces(tables)
+        .within({ lat: 47, lng: 4 }, 25)
+        .map(({ kind }) => kind),
+    ).toEqual(['cidery', 'cidery']);
     expect(venuePlace(tables, 'closes')).toMatchObject({ lat: 47.02, lng: 4 });
     expect(venuePlace(tables, 'unheard-of')).toBeUndefined();
   });
 
   test("keeps every part of a venue's hours", () => {
     const hours: Hours = {
-      spans: [...daily('10:00', '12:00'), { day: 5, open: '18:00', close: '04:00', unsure: 'openEnd', season: { from: '05-01', to: '09-30' } }],
+      spans: [
+        ...daily('10:00', '12:00'),
+        {
+          day: 5,
+          open: '18:00',
+          close: '04:00',
+          unsure: 'openEnd',
+          season: { from: '05-01', to: '09-30' },
+        },
+      ],
       closures: [{ from: '12-24', to: '12-26' }],
       byAppointment: true,
       publicHolidays: 'closed',
       remark: 'Ring twice',
     };
-    const details = { hours, hoursSupplied: { by: 'osm', at: 5 }, approximate: true, timeZone: 'Europe/Paris' };
+    const details = {
+      hours,
+      hoursSupplied: { by: 'osm', at: 5 },
+      approximate: true,
+      timeZone: 'Europe/Paris',
+    };
     const tables = tablesOf({ venues: [venue('a', -47.12345, 4.54321, details)] });
     expect(venuePlace(tables, 'a')).toEqual({ lat: -47.12345, lng: 4.54321, ...details });
   });
@@ -96,18 +138,27 @@ describe('the position index', () => {
   test('splits packs that long remarks would overfill', () => {
     const hours = { spans: daily('10:00', '17:00'), remark: '酒'.repeat(500) };
     const wordy = venues.slice(0, 600).map((each) => ({ ...each, hours }));
-    const sizes = Object.values(buildPlaceIndex({ ...emptyCatalogue(), venues: wordy })).map((text) => Buffer.byteLength(text));
+    const sizes = Object.values(buildPlaceIndex({ ...emptyCatalogue(), venues: wordy })).map(
+      (text) => Buffer.byteLength(text),
+    );
     expect(Math.max(...sizes)).toBeLessThanOrEqual(MAX_PACK_BYTES);
   });
 });
 
 describe('finding places nearby', () => {
   const tables = tablesOf({
-    producers: [producer('maker'), producer('brewer', { kind: 'brewery', categories: ['beer', 'spirits'] })],
+    producers: [
+      producer('maker'),
+      producer('brewer', { kind: 'brewery', categories: ['beer', 'spirits'] }),
+    ],
     venues: [
       venue('no-hours', 47.01, 4),
       venue('days', 47.02, 4, { hours: { spans: daily('10:00', '17:00') } }),
-      venue('nights', 47.03, 4, { producerId: 'brewer', timeZone: 'Europe/Paris', hours: { spans: [{ day: 6, open: '18:00', close: '02:00' }] } }),
+      venue('nights', 47.03, 4, {
+        producerId: 'brewer',
+        timeZone: 'Europe/Paris',
+        hours: { spans: [{ day: 6, open: '18:00', close: '02:00' }] },
+      }),
       venue('ask', 47.04, 4, { hours: { spans: [], byAppointment: true } }),
       venue('far', 48, 4),
     ],
@@ -131,7 +182,9 @@ describe('finding places nearby', () => {
       visited: marksOf(tables, saves, 'visited'),
       ...more,
     });
-    return [matches, unknown, nearestBeyond ? [nearestBeyond] : []].map((places) => idsOf(tables, places).join());
+    return [matches, unknown, nearestBeyond ? [nearestBeyond] : []].map((places) =>
+      idsOf(tables, places).join(),
+    );
   }
 
   test.each<[Partial<Filters>, string]>([
@@ -154,7 +207,10 @@ describe('finding places nearby', () => {
   });
 
   test('a planned visit is forgotten once its day has passed', () => {
-    const planned = { ...FIRST_CHOICES, filters: { ...NO_FILTERS, open: { day: saturday, time: '18:00' } } };
+    const planned = {
+      ...FIRST_CHOICES,
+      filters: { ...NO_FILTERS, open: { day: saturday, time: '18:00' } },
+    };
     expect(withoutPastVisit(planned, saturday)).toBe(planned);
     expect(withoutPastVisit(planned, saturday + 1)).toEqual(FIRST_CHOICES);
   });
@@ -180,7 +236,11 @@ describe("a region's centre", () => {
         region('unplaced', { parentId: 'beaune' }),
         region('loop', { parentId: 'loop' }),
       ],
-      venues: [venue('a', 47, 4.9, { regionId: 'beaune' }), venue('b', 47.02, 4.92, { regionId: 'beaune' }), venue('c', 43, 0)],
+      venues: [
+        venue('a', 47, 4.9, { regionId: 'beaune' }),
+        venue('b', 47.02, 4.92, { regionId: 'beaune' }),
+        venue('c', 43, 0),
+      ],
     },
     { regions: [region('new', { centre: { lat: 1, lng: 2 } })] },
   );

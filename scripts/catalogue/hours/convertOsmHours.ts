@@ -21,7 +21,8 @@ function asRules(text: string): Hours | undefined {
     return undefined;
   }
   // The package shuts calendar days where we shut whole nights, so the two would differ.
-  const overnight = rules.overnight || spans.some(({ open, close }) => close !== '00:00' && close <= open);
+  const overnight =
+    rules.overnight || spans.some(({ open, close }) => close !== '00:00' && close <= open);
   if (overnight && rules.datedClosures.length > 0) return undefined;
   const allClosures = [...closures, ...rules.datedClosures];
   return hoursSchema.safeParse({

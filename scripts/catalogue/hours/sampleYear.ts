@@ -83,7 +83,10 @@ export function sampleYear(rules: OsmRules) {
     year = sample(periodsOf(rules.selectors, [-1, 0, 1]));
     const holdsEveryYear = (period: (typeof year)[number]) =>
       datesBesideLeapDay(period).every((date) =>
-        isDeepStrictEqual(spansOn(date), period.week.filter(({ day }) => day === date.getDay())),
+        isDeepStrictEqual(
+          spansOn(date),
+          period.week.filter(({ day }) => day === date.getDay()),
+        ),
       );
     if (year.length > 1 && !year.every(holdsEveryYear)) return undefined;
   }

@@ -62,7 +62,10 @@ export function datesBesideLeapDay({ first, last }: Period): Date[] {
   return LEAP_YEAR.slice(first, last + 1)
     .filter(({ name }) => name === '02-28' || name === '03-01')
     .flatMap(({ month, day }) =>
-      Array.from({ length: CALENDAR_CYCLE }, (_, years) => new Date(FIRST_YEAR + years, month, day)),
+      Array.from(
+        { length: CALENDAR_CYCLE },
+        (_, years) => new Date(FIRST_YEAR + years, month, day),
+      ),
     );
 }
 

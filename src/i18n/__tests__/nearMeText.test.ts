@@ -41,7 +41,11 @@ describe('hours', () => {
 
   test("times follow the phone's 12-hour clock", () => {
     jest.mocked(uses24HourClock).mockReturnValueOnce(false);
-    const { label } = hoursTextFor('en').status({ kind: 'open', until: '17:00', closesSoon: false });
+    const { label } = hoursTextFor('en').status({
+      kind: 'open',
+      until: '17:00',
+      closesSoon: false,
+    });
     expect(label).toMatch(/^Open until 5:00\sPM$/);
   });
 

@@ -13,7 +13,10 @@ beforeAll(() => {
     regions: [region('fr')],
     producers: [producer('maker')],
     drinks: [],
-    venues: [venue('across', -16.8, -179.98, { hours, timeZone: 'Pacific/Fiji' }), venue('beside', -16.81, 179.98)],
+    venues: [
+      venue('across', -16.8, -179.98, { hours, timeZone: 'Pacific/Fiji' }),
+      venue('beside', -16.81, 179.98),
+    ],
   });
 });
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -42,9 +45,16 @@ test('tells a person how far the nearest is when nothing is in range', () => {
   expect(near('--km=1')).toContain('The nearest is beside, 1.1 km away.');
 });
 
-test.each(['--lat=91', '--lat=', '--lng=east', '--lng=0x10', '--km=-1', '--km=Infinity', '--at=tomorrow', '--at=2027-06-05T12:00', '--at=2027-02-30T12:00Z'])(
-  'names the option at fault in %s',
-  (option) => {
-    expect(() => near(option)).toThrow(`${option.split('=')[0]} takes`);
-  },
-);
+test.each([
+  '--lat=91',
+  '--lat=',
+  '--lng=east',
+  '--lng=0x10',
+  '--km=-1',
+  '--km=Infinity',
+  '--at=tomorrow',
+  '--at=2027-06-05T12:00',
+  '--at=2027-02-30T12:00Z',
+])('names the option at fault in %s', (option) => {
+  expect(() => near(option)).toThrow(`${option.split('=')[0]} takes`);
+});

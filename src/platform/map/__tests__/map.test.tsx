@@ -15,7 +15,17 @@ const onPin = jest.fn();
 const props = {
   camera,
   size: { width: 512, height: 640 },
-  markers: [{ id: 'a', lat: -16.8, lng: -179.98, label: 'Shed', layer: 1, picture: <View testID="picture" />, onPress: onPin }],
+  markers: [
+    {
+      id: 'a',
+      lat: -16.8,
+      lng: -179.98,
+      label: 'Shed',
+      layer: 1,
+      picture: <View testID="picture" />,
+      onPress: onPin,
+    },
+  ],
   ring: { centre: camera, km: 5 },
   townsIn: () => [],
   onLoad: jest.fn(),
@@ -65,22 +75,40 @@ describe("the phone's map", () => {
     screen.rerender(<MapCanvas {...props} camera={{ lat: 47, lng: 4, zoom: 9 }} />);
     expect(commands.animateCamera).not.toHaveBeenCalled();
     fireEvent(map(), 'mapReady');
-    expect(commands.animateCamera.mock.calls).toMatchObject([[{ center: { latitude: 47 }, zoom: 9 }, {}]]);
+    expect(commands.animateCamera.mock.calls).toMatchObject([
+      [{ center: { latitude: 47 }, zoom: 9 }, {}],
+    ]);
   });
 
   test.each([
     ['Android', -179.99, 360 / 2 ** 11 - 360],
     ['iOS', 180.01, 360 / 2 ** 11],
-  ])('reads the region that %s reports across the 180th meridian', (_, longitude, longitudeDelta) => {
-    fireEvent(map(), 'regionChangeComplete', { latitude: -16.8, latitudeDelta: 0.2, longitude, longitudeDelta });
-    expect(props.onMove).toHaveBeenCalledWith({ lat: expect.closeTo(-16.8), lng: expect.closeTo(-179.99), zoom: expect.closeTo(12) });
-  });
+  ])(
+    'reads the region that %s reports across the 180th meridian',
+    (_, longitude, longitudeDelta) => {
+      fireEvent(map(), 'regionChangeComplete', {
+        latitude: -16.8,
+        latitudeDelta: 0.2,
+        longitude,
+        longitudeDelta,
+      });
+      expect(props.onMove).toHaveBeenCalledWith({
+        lat: expect.closeTo(-16.8),
+        lng: expect.closeTo(-179.99),
+        zoom: expect.closeTo(12),
+      });
+    },
+  );
 });
 
 describe('a map is mounted', () => {
   function MapOrProblem() {
     const { shown, problem, onLoad, retry } = useMapHealth(true);
-    return shown ? <MapCanvas {...props} onLoad={onLoad} /> : <View testID={problem} onTouchEnd={retry} />;
+    return shown ? (
+      <MapCanvas {...props} onLoad={onLoad} />
+    ) : (
+      <View testID={problem} onTouchEnd={retry} />
+    );
   }
   const wait = (seconds: number) => act(() => jest.advanceTimersByTime(seconds * 1000));
 

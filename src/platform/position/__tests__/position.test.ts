@@ -1,11 +1,15 @@
-import Geolocation, { type GeolocationError, type GeolocationResponse } from '@react-native-community/geolocation';
+import Geolocation, {
+  type GeolocationError,
+  type GeolocationResponse,
+} from '@react-native-community/geolocation';
 import { act, renderHookAsync } from '@testing-library/react-native';
 import { AppState, Linking, Platform } from 'react-native';
 import { isLocationEnabled } from 'react-native-device-info';
 import * as permissions from 'react-native-permissions';
 import { usePosition } from '../../../hooks/near_me/usePosition';
 
-const { ACCESS_COARSE_LOCATION: COARSE, ACCESS_FINE_LOCATION: FINE } = permissions.PERMISSIONS.ANDROID;
+const { ACCESS_COARSE_LOCATION: COARSE, ACCESS_FINE_LOCATION: FINE } =
+  permissions.PERMISSIONS.ANDROID;
 const { LOCATION_WHEN_IN_USE: WHEN_IN_USE } = permissions.PERMISSIONS.IOS;
 type Statuses = Record<string, permissions.PermissionStatus>;
 
@@ -26,14 +30,21 @@ async function phone(os: 'android' | 'ios', held: Statuses, answer: Statuses = {
   return (await renderHookAsync(() => usePosition(true))).result;
 }
 
-const comeToFront = () => jest.mocked(AppState.addEventListener).mock.lastCall![1]('active');
+const comeToFront = () => void jest.mocked(AppState.addEventListener).mock.lastCall![1]('active');
 const requestTo = (source: 'network' | 'gps') =>
-  jest.mocked(Geolocation.getCurrentPosition).mock.calls.findLast((call) => call[2]?.enableHighAccuracy === (source === 'gps'))!;
+  jest
+    .mocked(Geolocation.getCurrentPosition)
+    .mock.calls.findLast((call) => call[2]?.enableHighAccuracy === (source === 'gps'))!;
 const answers = (source: 'network' | 'gps', latitude: number, accuracy: number) =>
-  act(async () => requestTo(source)[0]({ coords: { latitude, longitude: 4, accuracy } } as GeolocationResponse));
+  act(async () =>
+    requestTo(source)[0]({ coords: { latitude, longitude: 4, accuracy } } as GeolocationResponse),
+  );
 const fails = (source: 'network' | 'gps', code: number) =>
   act(async () => requestTo(source)[1]!({ code } as GeolocationError));
-const found = (lat: number, approximate: boolean) => ({ state: 'found', fix: { lat, lng: 4, approximate } });
+const found = (lat: number, approximate: boolean) => ({
+  state: 'found',
+  fix: { lat, lng: 4, approximate },
+});
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -48,7 +59,9 @@ test('shows no prompt until the user asks, and lets the library show none', asyn
   expect(Geolocation.getCurrentPosition).not.toHaveBeenCalled();
 
   await act(async () => void hook.current.ask());
-  expect(Geolocation.setRNConfiguration).toHaveBeenCalledWith(expect.objectContaining({ skipPermissionRequests: true }));
+  expect(Geolocation.setRNConfiguration).toHaveBeenCalledWith(
+    expect.objectContaining({ skipPermissionRequests: true }),
+  );
   expect(requestTo('network')[2]).toMatchObject({ timeout: 10_000, maximumAge: 60_000 });
   await answers('network', 47, 30);
   expect(hook.current.position).toEqual(found(47, false));
@@ -116,7 +129,10 @@ test("says when location is switched off, and opens Android's page for that swit
 test('a later reading moves the position only if the user has moved', async () => {
   const hook = await phone('android', PRECISE);
   await answers('gps', 47, 8);
-  for (const [read, shown] of [[47.0001, 47], [47.1, 47.1]] as const) {
+  for (const [read, shown] of [
+    [47.0001, 47],
+    [47.1, 47.1],
+  ] as const) {
     await act(async () => comeToFront());
     await answers('gps', read, 8);
     expect(hook.current.position).toEqual(found(shown, false));
