@@ -34,6 +34,15 @@ function valueAt<Value>(map: Map<string, Value[]>, key: string): Value[] {
   return value;
 }
 
+/** A word of a document's own name need not be listed again for its relatives. */
+function writeFields(fields: number[][]): string {
+  const own = new Set([FIELD.firstWord, FIELD.laterWord].flatMap((field) => fields[field] ?? []));
+  return fields
+    .map((docs, field) => (field === FIELD.related ? docs.filter((doc) => !own.has(doc)) : docs))
+    .map((docs, field) => (docs.length > 0 ? writeList(docs, field) : ''))
+    .join('');
+}
+
 /** Gathers documents, in any order, into the three term tables. */
 export function createIndexWriter(regionKeyOf: RegionKeyOf) {
   const words = new Map<string, number[][]>();
@@ -108,7 +117,7 @@ export function createIndexWriter(regionKeyOf: RegionKeyOf) {
   }
 
   const finish = (): Shards => ({
-    words: writeTermTable(words, (fields) => fields.map(writeList).join('')),
+    words: writeTermTable(words, writeFields),
     sets: writeTermTable(sets, writeSet),
     phrases: writeTermTable(phrases, (keys) => keys.join(KEY_SEPARATOR)),
   });

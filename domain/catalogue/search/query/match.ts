@@ -46,10 +46,12 @@ function rankingOf(index: SearchIndex, clues: Clue[], described: boolean): Test[
   const asLongInCore = index.withKeys([KEY.coreLength(core)]);
   const whole = needed.map((clue) => clue.whole);
   const readAsMeant = described || needed.some(({ places }) => places);
+  const namesRegion = needed.every(({ word }) => word.keys.some(isRegionKey));
   return [
     [...whole, asLong],
     readAsMeant ? needed.map(({ meant, places = [] }) => meant.concat(places)) : [],
     [...whole, asLongInCore],
+    namesRegion ? [needed[0].meant] : [],
     whole,
     needed.map((clue) => clue.whole.concat(clue.relatedWhole, clue.meant)),
     needed.map(({ named }) => named),
