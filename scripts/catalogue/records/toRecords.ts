@@ -11,10 +11,7 @@ import type { IdBook } from './idBook';
 /** Makes each group of rows one producer, with its venues and drinks. */
 export function toRecords(groups: NonEmpty<PlacedRow>[], book: IdBook, report: Report) {
   function withIds<T>(type: string, drafts: Draft<T>[]) {
-    const ids = book.assign(
-      type,
-      drafts.map(({ keys }) => keys),
-    );
+    const ids = book.assign(type, drafts);
     return drafts.map(({ record }, at) => withoutUndefined({ id: ids[at]!, ...record }));
   }
   const producers: Producer[] = withIds('producer', groups.map(draftProducer));
