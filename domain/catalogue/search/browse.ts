@@ -12,6 +12,20 @@ export interface RegionCount {
   producers: number;
 }
 
+/** The categories take turns, and within each the user's own country comes first. */
+function inTurns(regions: RegionCount[], homeCountry: string): RegionCount[] {
+  const isHome = ({ region }: RegionCount) => region.country === homeCountry;
+  const queue = [...regions.filter(isHome), ...regions.filter((item) => !isHome(item))];
+  const rounds: RegionCount[][] = [];
+  const turns = new Map<string | undefined, number>();
+  for (const item of queue.filter(({ producers }) => producers > 0)) {
+    const turn = turns.get(item.region.categories[0]) ?? 0;
+    turns.set(item.region.categories[0], turn + 1);
+    (rounds[turn] ??= []).push(item);
+  }
+  return rounds.flat();
+}
+
 /** Lists of regions, those with the most producers first. */
 export function createBrowser(index: SearchIndex) {
   const producers = once(() => inAny(index.everything, [index.current.producer()]));
@@ -34,6 +48,7 @@ export function createBrowser(index: SearchIndex) {
   return {
     countries: () => listedUnder(KEY.countries),
     featuredRegions: () => listedUnder(KEY.featured),
+    regionsToExplore: (homeCountry: string) => inTurns(listedUnder(KEY.featured), homeCountry),
     subregionsOf(regionId: string): RegionCount[] {
       const key = index.regionKeyOf(regionId);
       return key ? listedUnder(key, regionId) : [];

@@ -50,7 +50,8 @@ function createSearch(tables: CatalogueTables) {
       )
       .flatMap((id) => index.docOf({ type: 'region', id }) ?? []);
     const named = setOfDocs(docs, index.everything.bits.length);
-    const wider = [KEY.countries, KEY.featured].map((key) => [index.withKeys([key])]);
+    const first = words.length > 0 ? [KEY.countries, KEY.featured] : [KEY.featured, KEY.countries];
+    const wider = first.map((key) => [index.withKeys([key])]);
     return [
       { docs: inAny(index.everything, docs.length > 0 ? [named] : []), ranking: () => wider },
       ...matches.map((found) => ({

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Summary } from '../../../../domain/catalogue/tables';
+import { useOpenRecord } from '../../../hooks/catalogue/useOpenRecord';
+import { useRecentlyViewed } from '../../../hooks/catalogue/useRecentlyViewed';
+import { useRecordLabels } from '../../../hooks/catalogue/useRecordLabels';
+import { space } from '../../../theme';
+import { Section, Text, Touchable } from '../../common';
+import { artOf, KindArt } from '../KindArt';
+import { Strip } from './Strip';
+
+const CARD_SIZE = 100;
+
+export function RecentlyViewed() {
+  const { t } = useTranslation();
+  const viewed = useRecentlyViewed();
+  const labelsOf = useRecordLabels();
+  const open = useOpenRecord();
+  if (viewed.length === 0) return null;
+
+  function renderCard(summary: Summary) {
+    const { name } = labelsOf(summary);
+    const sort = t(`common.type.${summary.type}`);
+    return (
+      <Touchable label={`${name}, ${sort}`} onPress={() => open(summary)} style={styles.card}>
+        <KindArt {...artOf(summary)} size={CARD_SIZE} />
+        <Text variant="label" numberOfLines={2} style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="caption">{sort}</Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Section title={t('search.recentlyViewed')}>
+      <Strip items={viewed} keyOf={({ type, id }) => type + id} render={renderCard} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ card: { width: CARD_SIZE }, name: { marginTop: space.sm } });

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { RegionCount } from '../../../../domain/catalogue/search/browse';
+import { useOpenRecord } from '../../../hooks/catalogue/useOpenRecord';
+import { useFormat } from '../../../hooks/common/useFormat';
+import { artOf, KindArt } from '../KindArt';
+import { PictureCard } from './PictureCard';
+import { Strip } from './Strip';
+
+export function RegionsToExplore({ regions }: { regions: RegionCount[] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const open = useOpenRecord();
+  return (
+    <Strip
+      items={regions}
+      keyOf={({ region }) => region.id}
+      render={({ region, producers }) => (
+        <PictureCard
+          title={region.name}
+          lines={[format.country(region.country), t('search.producers', { count: producers })]}
+          picture={<KindArt {...artOf(region)} />}
+          pictureHeight={100}
+          onPress={() => open(region)}
+          style={styles.card}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ card: { width: 152 } });

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Results } from '../../../../domain/catalogue/search/openSearch';
+import { TABS, tabToShow, type Tab } from '../../../../domain/catalogue/search/tabs';
+import type { Summary } from '../../../../domain/catalogue/tables';
+import { space } from '../../../theme';
+import { Text, UnderlineTabs } from '../../common';
+import { HitList } from './HitList';
+import { NoMatches } from './NoMatches';
+import { RegionMatches } from './RegionMatches';
+
+interface Props {
+  results: Results;
+  /** The text and filters that the results answer. */
+  question: string;
+  onOpen: (summary: Summary) => void;
+  onSuggest: (type: Tab) => void;
+  onClearFilters?: () => void;
+}
+
+export function SearchResults({ results, question, onOpen, onSuggest, onClearFilters }: Props) {
+  const { t } = useTranslation();
+  const [chosen, setChosen] = useState<{ tab: Tab; question?: string }>({ tab: 'producer' });
+  const tab = chosen.question === question ? chosen.tab : tabToShow(results, chosen.tab);
+  const closeMatches = (
+    <Text variant="secondary" style={styles.note}>
+      {t('search.closeMatches')}
+    </Text>
+  );
+
+  return (
+    <>
+      <RegionMatches hits={results.region} question={question} onPress={onOpen} />
+      <UnderlineTabs
+        tabs={TABS.map((key) => ({
+          key,
+          label: t(`common.types.${key}`),
+          count: results[key].count(),
+        }))}
+        selected={tab}
+        onSelect={(key) => setChosen({ tab: key, question })}
+      />
+      <HitList
+        hits={results[tab]}
+        question={tab + question}
+        header={results.onlyClose() ? closeMatches : undefined}
+        empty={<NoMatches onSuggest={() => onSuggest(tab)} onClearFilters={onClearFilters} />}
+        onPress={onOpen}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ note: { paddingHorizontal: space.xl, paddingTop: space.md } });
