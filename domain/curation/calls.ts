@@ -10,6 +10,7 @@ import {
   MAX_COMMENT_LENGTH,
   VERDICTS,
   type FlaggedQuestion,
+  type ReportedPerson,
 } from './submissions';
 import type { Teammate } from './team';
 
@@ -95,6 +96,11 @@ export const curationCalls = {
   decideReport: defineCall()({
     input: decision.extend({ suspend: z.boolean().default(false) }),
     perHour: 1000,
+    needs: 'moderator',
+  }),
+  readReportedPerson: defineCall<ReportedPerson>()({
+    input: z.object({ reportId: documentIdSchema }),
+    perHour: 2000,
     needs: 'moderator',
   }),
   readFlaggedQuestion: defineCall<FlaggedQuestion>()({

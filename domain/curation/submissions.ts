@@ -55,3 +55,11 @@ export interface FlaggedQuestion {
   correctIndex: number;
   explanation: string;
 }
+
+/** How a reported account stands now. */
+export interface ReportedPerson {
+  name: string;
+  suspended: boolean;
+  /** Earlier reports about them that were upheld. */
+  upheld: number;
+}

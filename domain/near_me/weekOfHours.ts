@@ -15,7 +15,7 @@ export interface SeasonOfHours {
   days: { weekday: number; spans: Span[] }[];
 }
 
-const FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+export const FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 /** In order, without the "ask us" filler that lies between a day's real hours. */
 function worthShowing(spans: Span[]): Span[] {

@@ -2,13 +2,8 @@ import type { Query } from 'firebase-admin/firestore';
 import type { curationCalls } from '../../../domain/curation/calls';
 import { deleteMatches } from '../shared/deleteMatches';
 import type { Feature } from '../shared/feature';
-import {
-  decideClaim,
-  decideReport,
-  decideSuggestion,
-  finishWithdrawals,
-  readFlaggedQuestion,
-} from './moderate';
+import { readFlaggedQuestion, readReportedPerson } from './caseDetails';
+import { decideClaim, decideReport, decideSuggestion, finishWithdrawals } from './moderate';
 import { claimsBy, seatsOf, suggestionsBy } from './refs';
 import { saveListing } from './saveListing';
 import { claimProducer, flagQuestion, flagRecord, suggestRecord } from './submit';
@@ -30,6 +25,7 @@ export const curation: Feature<typeof curationCalls> = {
     decideClaim,
     decideReport,
     readFlaggedQuestion,
+    readReportedPerson,
   },
   sweep: finishWithdrawals,
   // Seats go with the user's own document, and no record names its editor.

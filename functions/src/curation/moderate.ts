@@ -4,9 +4,9 @@ import type { CheckedInput } from '../../../domain/calls';
 import { Refusal } from '../../../domain/calls/refusal';
 import type { RecordType } from '../../../domain/catalogue/kinds';
 import { changesSchema, suitsType, type Fields } from '../../../domain/curation/fields';
-import type { FlaggedQuestion, Submission, Verdict } from '../../../domain/curation/submissions';
+import type { Submission, Verdict } from '../../../domain/curation/submissions';
 import { reports } from '../friends/refs';
-import { readQuestion, withdrawQuestion } from '../learn/questionBank';
+import { withdrawQuestion } from '../learn/questionBank';
 import type { CallContext } from '../shared/feature';
 import { db } from '../shared/firebase';
 import { userRef } from '../shared/users';
@@ -114,11 +114,4 @@ export async function decideReport(
         transaction.update(account, { suspended: true });
     },
   });
-}
-
-export async function readFlaggedQuestion({
-  questionId,
-}: CheckedInput<'readFlaggedQuestion'>): Promise<FlaggedQuestion> {
-  const { slug, correctIndex, wording } = await readQuestion(questionId);
-  return { slug, correctIndex, options: wording.en.options, explanation: wording.en.explanation };
 }

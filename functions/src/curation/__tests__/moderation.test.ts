@@ -200,6 +200,19 @@ describe('moderation', () => {
     await refused(flag('region', 'mosel', { name: 'Spam' }, spammer), 'common.errors.suspended');
   });
 
+  it('shows a moderator, and nobody else, the name that a block keeps from the reporter', async () => {
+    const blocker = await newCaller('Blocker');
+    await blocker.call('blockUser', { userId: author.uid });
+    await moderator.call('decideReport', { id: await report(blocker), verdict: 'approved' });
+    const reportId = await report(blocker);
+    await refused(author.call('readReportedPerson', { reportId }), 'common.errors.notAllowed');
+    expect(await moderator.call('readReportedPerson', { reportId })).toEqual({
+      name: 'Blocker',
+      suspended: false,
+      upheld: 1,
+    });
+  });
+
   it("is not for a moderator's own claim, or a report about them", async () => {
     const id = await claim(moderator, (await newEstate()).producerId);
     await refused(

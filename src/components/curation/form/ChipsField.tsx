@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ChipRow, Text } from '../../common';
+
+export const toggled = <Item,>(items: Item[], item: Item) =>
+  items.includes(item) ? items.filter((each) => each !== item) : [...items, item];
+
+/** Chips with a field's label above and its error below. */
+export function ChipsField({
+  label,
+  error,
+  children,
+}: {
+  label: string;
+  error?: string;
+  children: ReactNode;
+}) {
+  return (
+    <View role="group" aria-label={label}>
+      <Text variant="label" color="body">
+        {label}
+      </Text>
+      <ChipRow>{children}</ChipRow>
+      {error ? (
+        <Text role="alert" variant="secondary" color="danger">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
