@@ -11,9 +11,9 @@ export const FLIGHT_LIMITS = {
 } as const;
 
 export const flightPlanSchema = z.object({
-  name: z.string().trim().min(1, 'tasting.errors.nameNeeded').max(FLIGHT_LIMITS.name),
+  name: z.string().trim().min(1).max(FLIGHT_LIMITS.name),
   blind: z.boolean(),
-  drinks: z.array(pouredSchema).min(1, 'tasting.errors.drinkNeeded').max(FLIGHT_LIMITS.drinks),
+  drinks: z.array(pouredSchema).min(1).max(FLIGHT_LIMITS.drinks),
 });
 export type FlightPlan = z.infer<typeof flightPlanSchema>;
 

@@ -8,7 +8,7 @@ export type FieldType = (typeof FIELD_TYPES)[number];
 /** Made on the phone, so that sending something twice makes it once. */
 export const madeIdSchema = z.string().regex(/^[A-Za-z0-9-]{8,40}$/);
 
-const label = z.string().trim().min(1, 'tasting.errors.nameNeeded').max(GRID_LIMITS.label);
+const label = z.string().trim().min(1).max(GRID_LIMITS.label);
 
 export const customGridSchema = z.object({
   id: madeIdSchema,

@@ -135,7 +135,7 @@ test('@tasting changing or deleting a grid leaves its notes as they were', async
   await phone.tap('Text');
   await phone.tap('Add a field');
   await phone.tap('Save');
-  await phone.see('Give it a name.');
+  await phone.see('Fill this in.');
   await phone.fill('Field 2', 'Roast');
   await phone.tap('Move Field 2 up');
   await phone.shot('tasting-grid-builder');

@@ -42,10 +42,18 @@ test('@check11 @tasting speech becomes suggestions, until voice notes are turned
   await expect(phone.control('Oak')).not.toBeChecked();
   await expect(phone.field('Comments')).toHaveValue('');
 
-  await phone.goOffline();
-  await phone.tap('Speak your note');
-  await phone.see('Needs a connection');
-  await phone.goOnline();
+  await test.step('words spoken as the signal goes are not lost', async () => {
+    await phone.tap('Speak your note');
+    await expect(phone.control('Stop')).toBeVisible();
+    await phone.goOffline();
+    await phone.tap('Stop');
+    await phone.see('Needs a connection');
+    await phone.tap('Close');
+    await phone.answer('Keep editing');
+    await phone.tap('Keep');
+    await expect(phone.field('Comments')).toHaveValue(/^Lime and green apples/);
+    await phone.goOnline();
+  });
   await phone.tap('Save');
 
   await phone.tab('Profile');

@@ -12,6 +12,9 @@ function traitOf({ id, label }: GridField, vocabulary: Vocabulary): string {
   return term?.is === 'trait' ? term.id : id;
 }
 
+export const fieldForWords = (fields: GridField[]) =>
+  fields.filter(({ type }) => type === 'text').pop();
+
 /** The first aroma field gets the aromas, and the last text field the words themselves. */
 export function suggestAnswers(
   transcript: string,
@@ -31,7 +34,7 @@ export function suggestAnswers(
   const answerFor = (field: GridField): Answer | undefined => {
     if (field === fields.find(({ type }) => type === 'aroma'))
       return aromas.length ? aromas : undefined;
-    if (field === fields.filter(({ type }) => type === 'text').pop()) return transcript;
+    if (field === fieldForWords(fields)) return transcript;
     return levels.get(traits.get(field) ?? '');
   };
   return fields.flatMap((field) => {

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Suggestion } from '../../../domain/tasting/calls';
 import type { GridField } from '../../../domain/tasting/grids';
+import { fieldForWords } from '../../../domain/tasting/voice/suggestAnswers';
+import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
 import { useVoiceNote } from '../../hooks/tasting/useVoiceNote';
 import { openAppSettings } from '../../platform/permissions';
 import { space } from '../../theme';
@@ -21,11 +23,23 @@ export function VoiceNote({ fields, onKeep }: Props) {
     return field ? [{ suggestion, name: field.label }] : [];
   });
 
+  // Speech joins the draft only once it is kept.
+  useDiscardGuard(voice.transcript !== '' || undecided.length > 0);
+
+  const unsent = voice.transcript !== '' && !voice.busy;
+  const textField = unsent ? fieldForWords(fields) : undefined;
+  const keepWords = textField && {
+    label: t('tasting.voice.keep'),
+    onPress() {
+      onKeep({ fieldId: textField.id, value: voice.transcript });
+      voice.forgetWords();
+    },
+  };
+
   let button: ButtonProps = { icon: 'mic', label: t('tasting.voice.start'), onPress: voice.start };
   if (voice.listening)
     button = { icon: 'stop', label: t('tasting.voice.stop'), onPress: voice.stop };
-  else if (voice.transcript && !voice.busy)
-    button = { icon: 'refresh', label: t('common.retry'), onPress: voice.resend };
+  else if (unsent) button = { icon: 'refresh', label: t('common.retry'), onPress: voice.resend };
 
   return (
     <>
@@ -42,7 +56,7 @@ export function VoiceNote({ fields, onKeep }: Props) {
           </Text>
         </Card>
       )}
-      <Notice kind="error" message={voice.error} />
+      <Notice kind="error" message={voice.error} action={keepWords} />
       <Notice
         message={voice.problem && t(`tasting.voice.${voice.problem}`)}
         action={

@@ -45,7 +45,7 @@ export function useVoiceNote(fields: GridField[]) {
   );
   useFocusEffect(useCallback(() => stop, [stop]));
 
-  // On a failure the words stay, to be sent again.
+  // On a failure the words stay, to be sent again or kept as they are.
   const suggest = useAction(
     async (heard: string) => {
       const speech = { transcript: heard.slice(0, NOTE_LIMITS.text), language, fields };
@@ -89,6 +89,10 @@ export function useVoiceNote(fields: GridField[]) {
     start: listen.run,
     stop,
     resend: () => suggest.run(transcript),
+    forgetWords() {
+      setTranscript('');
+      suggest.clearError();
+    },
     settle: (done: Suggestion) => setSuggestions((all) => all.filter((each) => each !== done)),
   };
 }

@@ -1,7 +1,9 @@
 import { FlightScreen } from '../../screens/tasting/FlightScreen';
+import { FlightSetupScreen } from '../../screens/tasting/FlightSetupScreen';
 import { GridBuilderScreen } from '../../screens/tasting/GridBuilderScreen';
 import { GridsScreen } from '../../screens/tasting/GridsScreen';
 import { JoinFlightScreen } from '../../screens/tasting/JoinFlightScreen';
+import { NoteEditorScreen } from '../../screens/tasting/NoteEditorScreen';
 import { SavedScreen } from '../../screens/tasting/SavedScreen';
 import type { Screens } from '../types';
 
@@ -16,7 +18,9 @@ export type TastingParams = {
 };
 
 export const tastingScreens: Screens<TastingParams> = {
+  NoteEditor: NoteEditorScreen,
   Saved: SavedScreen,
+  FlightSetup: FlightSetupScreen,
   Flight: FlightScreen,
   JoinFlight: JoinFlightScreen,
   Grids: GridsScreen,

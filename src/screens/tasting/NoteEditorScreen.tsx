@@ -62,6 +62,10 @@ function Editor({ subject }: { subject: NoteSubject }) {
           containerStyle={styles.half}
         />
       </View>
+      <Section title={t('tasting.grids.grid')}>
+        <GridChoice category={grid.category} custom={grid.custom} onChoose={grid.chooseGrid} />
+      </Section>
+      <Section title={t('tasting.note.inTheGlass')} />
       {voiceOn && (
         <VoiceNote
           fields={grid.fields}
@@ -70,10 +74,6 @@ function Editor({ subject }: { subject: NoteSubject }) {
           }
         />
       )}
-      <Section title={t('tasting.grids.grid')}>
-        <GridChoice category={grid.category} custom={grid.custom} onChoose={grid.chooseGrid} />
-      </Section>
-      <Section title={t('tasting.note.inTheGlass')} />
       <AnswerFields
         fields={grid.fields}
         answers={grid.answers}
