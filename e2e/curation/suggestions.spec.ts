@@ -1,11 +1,29 @@
 import { randomUUID } from 'node:crypto';
+import { choose } from '../learn/playing';
 import { expect, MODERATOR, newPerson, test } from '../support/phones';
-import { caseAbout, newMeadery, openFromProfile, outcomeOf, pickRecord, rule, uniquely } from './cases';
+import {
+  caseAbout,
+  newMeadery,
+  openFromProfile,
+  outcomeOf,
+  pickRecord,
+  rule,
+  uniquely,
+} from './cases';
 
-test('a drinker suggests and flags, a moderator decides, and the drinker sees each outcome @curation', async ({ newPhone }) => {
+test('a drinker suggests and flags, a moderator decides, and the drinker sees each outcome @curation', async ({
+  newPhone,
+}) => {
   const [drinker, moderator] = await Promise.all([newPhone(), newPhone({ grants: MODERATOR })]);
-  const [drink, venue, doubt] = [uniquely('Sea Fret'), uniquely('Honey Shed'), uniquely('See page')];
-  const { name, venueId } = await newMeadery(moderator.person, { name: venue, phone: '03 5550 0100' });
+  const [drink, venue, doubt] = [
+    uniquely('Sea Fret'),
+    uniquely('Honey Shed'),
+    uniquely('See page'),
+  ];
+  const { name, venueId } = await newMeadery(moderator.person, {
+    name: venue,
+    phone: '03 5550 0100',
+  });
 
   await drinker.openLink(`/venue/${venueId}`);
   await drinker.tap('Flag correction');
@@ -21,8 +39,7 @@ test('a drinker suggests and flags, a moderator decides, and the drinker sees ea
   await drinker.tap('Back');
 
   await drinker.openLink('/quiz/daily');
-  await drinker.tap('Start');
-  await drinker.page.getByTestId('option').first().click();
+  await choose(drinker, 1, true);
   await drinker.tap('Flag this question');
   await drinker.fill('What is wrong?', doubt);
   await drinker.shot('curation-flag-question');
@@ -82,8 +99,17 @@ test('a drinker suggests and flags, a moderator decides, and the drinker sees ea
 
 test('upholding a report suspends the account @curation', async ({ newPhone }) => {
   const name = uniquely('Spammer');
-  const [spammer, moderator, reporter] = await Promise.all([newPhone({ name }), newPhone({ grants: MODERATOR }), newPerson('Reporter')]);
-  await reporter.call('reportUser', { reportId: randomUUID(), userId: spammer.person.uid, reason: 'spam', details: 'Sends adverts to the whole group.' });
+  const [spammer, moderator, reporter] = await Promise.all([
+    newPhone({ name }),
+    newPhone({ grants: MODERATOR }),
+    newPerson('Reporter'),
+  ]);
+  await reporter.call('reportUser', {
+    reportId: randomUUID(),
+    userId: spammer.person.uid,
+    reason: 'spam',
+    details: 'Sends adverts to the whole group.',
+  });
   await openFromProfile(spammer, 'My suggestions');
   await spammer.see('Nothing suggested yet');
   await spammer.shot('curation-my-suggestions-empty');

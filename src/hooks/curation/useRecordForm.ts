@@ -35,7 +35,6 @@ export function useRecordForm({ type, record, prefilled, send, sentMessage }: Op
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: toFormValues({ ...present, ...prefilled }),
-    mode: 'onTouched',
   });
 
   const hidden = [(present || prefilled?.producerId) && 'producerId', !present && 'retired'];
@@ -58,7 +57,16 @@ export function useRecordForm({ type, record, prefilled, send, sentMessage }: Op
       setOpen(sections.find(({ fields }) => fields.some((field) => field in errors))?.name),
   );
 
-  return { type, present, control: form.control, sections, open, setOpen, submitting };
+  return {
+    type,
+    present,
+    control: form.control,
+    clearErrors: form.clearErrors,
+    sections,
+    open,
+    setOpen,
+    submitting,
+  };
 }
 
 export type RecordFormState = ReturnType<typeof useRecordForm>;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { FieldValues, SubmitErrorHandler, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext';
 import { haptics } from '../../platform/haptics';
 import { newId } from '../../platform/ids';
@@ -19,6 +20,7 @@ export function useSubmission<Values extends FieldValues, Output>(
   { send, sentMessage }: Destination<Output>,
   onInvalid?: SubmitErrorHandler<Values>,
 ) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { toast } = useFeedback();
   const release = useDiscardGuard(form.formState.isDirty);
@@ -32,7 +34,16 @@ export function useSubmission<Values extends FieldValues, Output>(
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  return useAction(() => form.handleSubmit(deliver, onInvalid)(), { inline: true });
+  const sending = useAction(() => form.handleSubmit(deliver, onInvalid)(), { inline: true });
+  const { clearError } = sending;
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: clearError }),
+    [form, clearError],
+  );
+
+  // The faulty field may be scrolled out of sight.
+  const isFaulty = Object.keys(form.formState.errors).length > 0;
+  return { ...sending, error: isFaulty ? t('common.errors.badInput') : sending.error };
 }
 
 export type Submitting = ReturnType<typeof useSubmission>;

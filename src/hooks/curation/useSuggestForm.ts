@@ -20,6 +20,7 @@ export function useSuggestForm({
 
   function chooseType(next: ListingType) {
     setType(next);
+    form.clearErrors();
     form.setOpen('basics');
   }
   return { form, type, chooseType };

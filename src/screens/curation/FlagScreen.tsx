@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { RecordType } from '../../../domain/catalogue/kinds';
 import type { AnyRecord } from '../../../domain/catalogue/packs/catalogues';
 import { MAX_COMMENT_LENGTH } from '../../../domain/curation/submissions';
-import { FormField, Text } from '../../components/common';
+import { Card, FormField, Text } from '../../components/common';
 import { RecordSections } from '../../components/curation/form/RecordSections';
 import { AwaitedForm, FormScreen } from '../../components/curation/FormScreen';
 import { Subject } from '../../components/curation/Subject';
@@ -35,7 +35,9 @@ function RecordForm({ type, record }: { type: RecordType; record: AnyRecord }) {
   const form = useRecordFlagForm(type, record);
   return (
     <FormScreen title={t('catalogue.page.flag')} submitting={form.submitting}>
-      <Subject type={type} id={record.id} name={record.name} caption={t('curation.flag.hint')} />
+      <Card>
+        <Subject type={type} id={record.id} name={record.name} caption={t('curation.flag.hint')} />
+      </Card>
       <RecordSections form={form} />
       <FormField
         {...COMMENT}

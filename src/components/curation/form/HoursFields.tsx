@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useController, useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isSame } from '../../../../domain/curation/fields';
 import { NEW_PERIOD } from '../../../../domain/curation/hoursForm';
 import { MAX_REMARK_LENGTH } from '../../../../domain/near_me/hours';
 import { useFieldText } from '../../../hooks/curation/useFieldText';
@@ -18,12 +20,9 @@ export function HoursFields({ control }: { control: RecordControl }) {
   const { field: holidays } = useController({ control, name: 'hours.publicHolidays' });
   const { hours: errors } = useFormState({ control }).errors;
   const tooMany = errors && ('spans' in errors || errors.closures?.root || errors.closures?.type);
-  // Imported holiday times stay on offer for as long as they are chosen.
-  const holidayRules = [
-    ...(Array.isArray(holidays.value) ? [holidays.value] : []),
-    'closed',
-    'vary',
-  ] as const;
+  // Times for public holidays come only from imports; they can be kept or switched off.
+  const [importedTimes] = useState(Array.isArray(holidays.value) ? [holidays.value] : []);
+  const holidayRules = [...importedTimes, 'closed', 'vary'] as const;
 
   return (
     <>
@@ -59,7 +58,7 @@ export function HoursFields({ control }: { control: RecordControl }) {
             key={text.holidays(rule)}
             inset
             title={text.holidays(rule)}
-            value={holidays.value === rule}
+            value={isSame(holidays.value, rule)}
             onChange={(on) => holidays.onChange(on ? rule : null)}
           />
         ))}

@@ -73,11 +73,13 @@ function PickedRecord({ type, control, name }: Props<'producerId' | 'regionId'>)
   const { label, lines } = useFieldText(type);
   const { field, fieldState } = useController({ control, name });
   const [picking, setPicking] = useState(false);
+  const unset =
+    name === 'regionId' && type !== 'producer' ? 'curation.form.asProducer' : 'common.choose';
   return (
     <>
       <SelectField
         label={label(name)}
-        value={field.value ? lines(name, { [name]: field.value }).join() : t('common.choose')}
+        value={field.value ? lines(name, { [name]: field.value }).join() : t(unset)}
         error={fieldState.error && t('curation.form.chooseOne')}
         onPress={() => {
           Keyboard.dismiss();

@@ -44,19 +44,21 @@ function SectionHead({
   const start = toFormValues(present ?? {});
   const read = readSoFar(Object.fromEntries(fields.map((field, at) => [field, typed[at]])));
   const faulty = fields.some((field) => errors[field]);
+  const touched = fields.filter((field, at) => !isSame(typed[at], start[field]));
+  const needed = fields.filter((field) => REQUIRED[type].includes(field));
   const done =
-    fields.some((field, at) => !isSame(typed[at], start[field])) &&
-    fields.every((field) => !REQUIRED[type].includes(field) || read[field]);
+    touched.length > 0 && [...touched, ...needed].every((field) => read[field] !== undefined);
   const summary = fields.flatMap((field) => {
     if (field !== 'retired') return lines(field, read);
     return read.retired ? label(field) : [];
   });
+  const preview = summary.length > 0 || fields.length === 1 ? summary : fields.map(label);
 
   return (
     <AccordionHead
       number={number}
       title={t(TITLES[name])}
-      summary={summary.join(' · ')}
+      summary={preview.join(name === 'hours' ? '\n' : ' · ')}
       open={open === name}
       mark={faulty ? 'faulty' : done ? 'done' : undefined}
       onPress={() => setOpen(open === name ? undefined : name)}
