@@ -36,6 +36,14 @@ describe('the starter catalogue', () => {
     expect(regions.filter(({ centre }) => !centre)).toEqual([]);
   });
 
+  it('hangs a New World region under its state', () => {
+    expect(alone.pathOf('ca-okanagan-valley')).toEqual([
+      'Okanagan Valley',
+      'British Columbia',
+      'Canada',
+    ]);
+  });
+
   it('uses only the grapes and styles that it lists', () => {
     const listed = new Set([...grapes, ...styles].map(({ name }) => name));
     const used = alone.catalogue.drinks.flatMap((drink) => [drink.style!, ...drink.grapes]);

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { collectionOf, RECORD_TYPES } from '../../../domain/catalogue/kinds';
 import { IdBook } from '../records/idBook';
 import { readIdBook, writeIdBook } from '../records/idBookFile';
 import type { ProducerRow } from '../rows';
@@ -50,6 +51,12 @@ describe('two rows', () => {
       { website: 'facebook.com/a' },
       { website: 'facebook.com/b', position: MAINZ },
     ],
+    [
+      'have two names in a spreadsheet',
+      { source: 'csv' },
+      { source: 'csv', name: 'Brennerei Quendel' },
+    ],
+    ['differ in a last letter', { name: 'Quendel D' }, { name: 'Quendel E' }],
     ['are two families in one street', {}, { name: 'Weingut Karl Quendel' }],
     [
       'are a château and a domaine',
@@ -113,16 +120,14 @@ describe('any rows', () => {
     town: fc.constantFrom(undefined, 'Trier', 'Mainz'),
     website: fc.constantFrom(undefined, 'quendel.example', 'other.example'),
   });
-  const rows = fc
-    .array(fields, { maxLength: 10 })
-    .map((list) =>
-      list.map((one, at) =>
-        row(`${at}`, {
-          ...one,
-          drinks: [{ source: one.source, ref: 'drink', name: `Wine ${at % 3}`, category: 'wine' }],
-        }),
-      ),
-    );
+  const rows = fc.array(fields, { maxLength: 10 }).map((list) =>
+    list.map((one, at) =>
+      row(`${at}`, {
+        ...one,
+        drinks: [{ source: one.source, ref: 'drink', name: `Wine ${at % 3}`, category: 'wine' }],
+      }),
+    ),
+  );
   const check = <T>(input: fc.Arbitrary<T>, holds: (value: T) => void) =>
     fc.assert(fc.property(input, holds), { numRuns: 40 });
 
@@ -150,9 +155,9 @@ describe('any rows', () => {
       const book = new IdBook();
       build(list.slice(list.length / 2), book);
       const { catalogue } = build(list, book);
-      const ids = Object.values(catalogue)
-        .flat()
-        .map(({ id }) => id);
+      const ids = RECORD_TYPES.flatMap((type) =>
+        catalogue[collectionOf(type)].map(({ id }) => type + id),
+      );
       expect(new Set(ids).size).toBe(ids.length);
       expect(build(list, book).catalogue).toEqual(catalogue);
     });

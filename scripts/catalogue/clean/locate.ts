@@ -1,5 +1,5 @@
 import { countriesAt, countryCodeOf } from '../places/countries';
-import { findTown, nearestTowns, townsNamed } from '../places/gazetteer';
+import { findTown, nearestTowns, townKey, townsNamed, type Town } from '../places/gazetteer';
 import { rounded } from '../places/geometry';
 import { kmBetween } from '../places/positionIndex';
 import { stateCodeOf } from '../places/states';
@@ -60,6 +60,12 @@ function surroundings(country: string, position: Point) {
   };
 }
 
+/** "St Helena" and "St. Helena" become "Saint Helena". München does not become Munich. */
+const usualSpelling = (town: string | undefined, known: Town | undefined) =>
+  town && known && townKey(town) === townKey(known.name) && /^[ -~]+$/.test(town)
+    ? known.name
+    : town;
+
 function countryOf(row: ProducerRow, report: Report): string | undefined {
   const stated = tidy(row.country);
   if (stated) return countryCodeOf(stated) ?? report.leftOut(row, 'unknown country', stated);
@@ -80,7 +86,7 @@ export function locate(
   const centre = town ? findTown(country, town, statedState) : undefined;
   const atTownCentre = {
     country,
-    town,
+    town: usualSpelling(town, centre),
     stateCode: statedState ?? centre?.stateCode,
     position: centre && rounded(centre),
     approximate: true,
@@ -92,7 +98,11 @@ export function locate(
     (candidate) => kmBetween(position, candidate) <= NEAREST_TOWN_KM,
   );
   if (ownTown) {
-    return { ...located, town, stateCode: centre?.stateCode ?? statedState ?? ownTown.stateCode };
+    return {
+      ...located,
+      town: usualSpelling(town, ownTown),
+      stateCode: centre?.stateCode ?? statedState ?? ownTown.stateCode,
+    };
   }
 
   const around = surroundings(country, position);

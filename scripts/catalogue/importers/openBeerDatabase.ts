@@ -25,6 +25,10 @@ const repair = (text: string) =>
     ).toString(),
   );
 
+const GERMAN_SPEAKING = ['Germany', 'Austria', 'Switzerland'];
+/** Other names have lost their accented letters altogether. Only this word is beyond doubt. */
+const restoreBrau = (name: string) => name.replace(/([Bb]r)u\b/g, '$1äu');
+
 export const importOpenBeerDatabase: Importer = (folder, report) => {
   const breweries = readTable(join(folder, 'breweries.csv'), [
     'id',
@@ -76,7 +80,9 @@ export const importOpenBeerDatabase: Importer = (folder, report) => {
         source,
         ref: `brewery ${row.id}`,
         key: `${source}:${row.id}`,
-        name: repair(row.name),
+        name: GERMAN_SPEAKING.includes(row.country)
+          ? restoreBrau(repair(row.name))
+          : repair(row.name),
         kind,
         // Two countries now, so the position decides.
         country: row.country === 'Serbia and Montenegro' ? undefined : row.country,

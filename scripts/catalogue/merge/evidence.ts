@@ -12,6 +12,8 @@ export const SAME_PREMISES_KM = 0.5;
 export const NEIGHBOURING_KM = 5;
 export const SAME_TOWN_KM = 30;
 export const SAME_REGION_KM = 150;
+/** Keeps thousands of rows with one name, or on one point, from being compared pair by pair. */
+export const MOST_COMPARED = 50;
 
 /** A row with what it is compared by. */
 export interface Candidate extends NameParts {
@@ -55,6 +57,8 @@ const sameTrade = ({ row: a }: Candidate, { row: b }: Candidate) =>
 
 /** For two rows of one name that both have a position. */
 export function areNeighbouringNamesakesOne(a: Candidate, b: Candidate): boolean {
+  // An operator who writes two names means two producers.
+  if (a.row.source === 'csv' && b.row.source === 'csv' && a.full !== b.full) return false;
   const km = kmApart(a.row, b.row);
   const exact = !a.row.approximate && !b.row.approximate;
   if (exact && km <= SAME_DOOR_KM) return true;

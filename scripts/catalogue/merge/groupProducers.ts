@@ -7,6 +7,7 @@ import {
   beginsTheNameOf,
   couldBe,
   isShortFormOf,
+  MOST_COMPARED,
   NEIGHBOURING_KM,
   SAME_DOOR_KM,
   SAME_TOWN_KM,
@@ -15,9 +16,6 @@ import {
 } from './evidence';
 import { Groups } from './groups';
 import { proofsOf } from './proofs';
-
-/** Keeps thousands of rows with one name, or on one point, from being compared pair by pair. */
-const MOST_COMPARED = 50;
 
 function joinProven(candidates: Candidate[], groups: Groups<Candidate>) {
   for (const [first, ...others] of groupBy(candidates, proofsOf).values()) {

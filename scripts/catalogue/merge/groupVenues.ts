@@ -1,26 +1,24 @@
 import { matchKey } from '../clean/text';
-import type { NonEmpty } from '../collections';
+import { unique, type NonEmpty } from '../collections';
+import { indexByPosition } from '../places/positionIndex';
 import type { PlacedRow } from '../rows';
 import {
   differ,
   inSameTown,
   kmApart,
+  MOST_COMPARED,
   SAME_DOOR_KM,
   SAME_PREMISES_KM,
   SAME_TOWN_KM,
 } from './evidence';
 import { byTrust } from './precedence';
 
-const KM_PER_DEGREE = 111;
 /** An address this much older than another in the same town is taken to be where it moved from. */
 const OUTDATED_AFTER_MS = 8 * 365 * 86_400_000;
 
 const streetOf = ({ address }: PlacedRow) => address && matchKey(address.split(',')[0]!);
 
 function isAt(venue: PlacedRow, row: PlacedRow): boolean {
-  // A cheap first test, since a chain's branches are compared pair by pair.
-  if (Math.abs(venue.position!.lat - row.position!.lat) * KM_PER_DEGREE > SAME_TOWN_KM)
-    return false;
   const km = kmApart(venue, row);
   if (km > SAME_TOWN_KM) return false;
   const exact = !venue.approximate && !row.approximate;
@@ -43,13 +41,16 @@ export function groupVenues(rows: PlacedRow[]): NonEmpty<PlacedRow>[] {
   const located = rows
     .filter(hasVenue)
     .sort((a, b) => vagueness(a) - vagueness(b) || byTrust(a, b));
-  const venues: NonEmpty<PlacedRow>[] = [];
+  if (located.length < 2) return located.map((row) => [row]);
+
+  const nearest = indexByPosition(located, (row) => row.position!);
+  const venues = new Map<PlacedRow, NonEmpty<PlacedRow>>();
   for (const row of located) {
-    const [nearest] = venues
-      .filter(([venue]) => isAt(venue, row))
-      .sort(([a], [b]) => kmApart(a, row) - kmApart(b, row));
-    if (nearest) nearest.push(row);
-    else venues.push([row]);
+    const venue = nearest(row.position!, MOST_COMPARED, SAME_TOWN_KM)
+      .map((other) => venues.get(other))
+      .find((known) => known && isAt(known[0], row));
+    venue?.push(row);
+    venues.set(row, venue ?? [row]);
   }
-  return venues;
+  return unique(venues.values());
 }

@@ -13,12 +13,13 @@ const TRADE_WORDS = wordSet(`
   brouwerij bierbrouwerij birrificio cerveceria cervejaria pivovar browar bryggeri panimo
   distillery distilleries distilling distillers spirits whisky whiskey distillerie destillerie
   distilleria destileria destilaria brennerei palenica rum cognac calvados birra
-  cooperatiu vino vinuri fabrica meadery mead cidery cider cidrerie sidreria sake shuzo`);
+  cooperatiu vino vinuri fabrica meadery mead cidery cider cidrerie sidreria sake shuzo
+  production facility`);
 
 const SMALL_WORDS = wordSet(`
   the and et und y e de du des del della di da do d l la le les el il
   co company inc llc ltd limited corp plc pty gmbh ag kg eg gbr sa sl srl spa sarl scea earl nv bv
-  zrt kft`);
+  zrt kft international`);
 
 /** Château Latour and Domaine Latour are different houses. */
 const TITLES = wordSet(
@@ -46,12 +47,14 @@ const withoutDottedInitials = (name: string) =>
 
 export const partsOf = memoize((name: string): NameParts => {
   const all = matchWords(withoutDottedInitials(name));
-  const large = all.filter((word) => !SMALL_WORDS.has(word));
+  // A letter at the end is no small word: "Winery D".
+  const large = all.filter(
+    (word, at) => !SMALL_WORDS.has(word) || (word.length === 1 && at === all.length - 1),
+  );
   const words = large
     .filter((word) => !TRADE_WORDS.has(word))
     .map((word) => withoutUmlautE(word).replace(JAPANESE_TRADE, ''))
     .filter(Boolean);
-  // A lone letter may be a small word in one name and the whole point of another: "Winery D".
   const core = words.join('') || all.join('');
   return { words, core, full: large.join(''), title: all.find((word) => TITLES.has(word)) };
 });

@@ -33,6 +33,8 @@ export const bySeniority = (a: Keyed, b: Keyed): number =>
 
 const TRUST: Partial<Record<SourceId, number>> = { csv: 3, starter: 2, osm: 1 };
 
+export const trustIn = ({ source }: CleanRow): number => TRUST[source] ?? 0;
+
 /** Whose word counts where rows differ: the operator's, the starter's, then the newest. */
 export const byTrust = (a: CleanRow, b: CleanRow): number =>
-  (TRUST[b.source] ?? 0) - (TRUST[a.source] ?? 0) || b.updatedAt - a.updatedAt;
+  trustIn(b) - trustIn(a) || b.updatedAt - a.updatedAt;

@@ -2,7 +2,7 @@ import { ownHost } from '../clean/contact';
 import { townKey } from '../places/gazetteer';
 import type { Candidate } from './evidence';
 
-/** Here a state licenses each trading name to one business only. */
+/** Producers here trade under brands, not family names, and a brand has one owner in a state. */
 const ONE_NAME_A_STATE = ['US', 'CA', 'AU'];
 
 function byWebsite({ row, site, cores, words }: Candidate): string[] {
@@ -22,10 +22,10 @@ export function proofsOf(candidate: Candidate): string[] {
   const proofs = byWebsite(candidate);
   // A spreadsheet's key is only a name and a town, and there is more than one Springfield.
   if (row.source === 'csv') return proofs;
-  const licensed = ONE_NAME_A_STATE.includes(row.country) && row.stateCode && full !== core;
+  const branded = ONE_NAME_A_STATE.includes(row.country) && row.stateCode && full !== core;
   return [
     row.key,
     ...proofs,
-    ...(licensed && row.source !== 'osm' ? [`${row.stateCode} ${full}`] : []),
+    ...(branded && row.source !== 'osm' ? [`${row.stateCode} ${full}`] : []),
   ];
 }

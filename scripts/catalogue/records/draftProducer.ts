@@ -1,11 +1,12 @@
 import { CATEGORY_OF_KIND, type ProducerKind } from '../../../domain/catalogue/kinds';
 import type { Producer } from '../../../domain/catalogue/records';
 import { otherNames } from '../clean/text';
-import { mapDefined, unique, type NonEmpty } from '../collections';
+import { groupBy, mapDefined, unique, type NonEmpty } from '../collections';
 import { nameSaysKind } from '../importers/kindByName';
 import { inSameTown, kmApart, SAME_PREMISES_KM } from '../merge/evidence';
 import { partsOf } from '../merge/names';
-import { byTrust } from '../merge/precedence';
+import { byTrust, trustIn } from '../merge/precedence';
+import { townKey } from '../places/gazetteer';
 import type { PlacedRow } from '../rows';
 import { firstKnown, keysOf, narrowestRegion, provenance, type Draft } from './draft';
 
@@ -24,6 +25,13 @@ function nameOf({ name, town }: PlacedRow, rows: PlacedRow[]): string {
   return isChain && partsOf(company).words.length > 0 ? company : name;
 }
 
+/** Lists of branches do not mark the head office, but its town is the one that they name most. */
+function seatOf(rows: PlacedRow[]): PlacedRow {
+  const towns = [...groupBy(rows, ({ town }) => (town ? [townKey(town)] : [])).values()];
+  const [first] = towns.sort((a, b) => trustIn(b[0]) - trustIn(a[0]) || b.length - a.length);
+  return first?.[0] ?? rows[0]!;
+}
+
 function kindsOf(rows: PlacedRow[]): ProducerKind[] {
   const kinds = unique(rows.map(({ kind }) => kind));
   // Mappers file sake breweries as wineries.
@@ -33,7 +41,7 @@ function kindsOf(rows: PlacedRow[]): ProducerKind[] {
 export function draftProducer(group: NonEmpty<PlacedRow>): Draft<Producer> {
   const rows = [...group].sort(headOfficeFirst);
   const lead = rows[0]!;
-  const seat = rows.find(({ town }) => town) ?? lead;
+  const seat = seatOf(rows);
   const atSeat = rows.filter(
     (row) => inSameTown(seat, row) || kmApart(seat, row) <= SAME_PREMISES_KM,
   );

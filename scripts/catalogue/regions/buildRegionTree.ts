@@ -25,8 +25,6 @@ function nodeFor(row: RegionRow, tree: RegionTree): RegionNode {
 const townsOf = ({ rows }: RegionNode) => rows.flatMap(({ towns = [] }) => towns);
 
 function stateAround(node: RegionNode): string | undefined {
-  const stated = stateCodeOf(node.country, node.rows[0]?.state);
-  if (stated) return stated;
   const towns = mapDefined(townsOf(node), (name) => findTown(node.country, name));
   const states = groupBy(towns, ({ stateCode }) => [stateCode]);
   return [...states].find(([, { length }]) => length >= towns.length * NEARLY_ALL)?.[0];
@@ -54,6 +52,8 @@ function linkParents(tree: RegionTree): void {
       tree.find(area.country, name),
     ).find((parent) => !liesWithin(parent, area));
     if (stated) area.parent = stated;
+    else if (area.rows[0]?.state)
+      area.parent = tree.state(area.country, stateCodeOf(area.country, area.rows[0].state));
     else if (!isFromStarter(area)) {
       area.parent = holdingItsTowns(area) ?? tree.state(area.country, stateAround(area));
     }
