@@ -11,22 +11,23 @@ export interface Pin extends LatLng {
 
 /** Each marker is a native view and a bitmap, and more than this makes a phone's map stutter. */
 export const MAX_PINS = 150;
-const CLUSTER_POINTS = 52;
+const CLUSTER_POINTS = 44;
 /** Pins just off the screen are ready when the map is dragged. */
 const OFF_SCREEN = 0.25;
 /** Places this close still overlap at the closest zoom. */
 const ONE_SPOT_KM = 0.03;
 
-/** Rounds down a little later than at whole zooms, but never so late that pins overlap. */
+/** Pins regroup at every half zoom. */
 export const clusterZoom = (zoom: number) =>
-  Math.max(0, Math.min(MAX_ZOOM, Math.floor(zoom + 0.2)));
+  Math.max(0, Math.min(MAX_ZOOM, Math.floor(zoom * 2 + 0.1) / 2));
 
-/** Groups the places for one whole zoom. The other zooms cost nothing until they are shown. */
-export function clusterPlaces(places: Place[], zoom: number): Pin[] {
+/** Groups the places for one zoom. The other zooms cost nothing until they are shown. */
+export function clusterPlaces(places: Place[], exactZoom: number): Pin[] {
+  const zoom = Math.floor(exactZoom);
   const clusters = new Supercluster<Place>({
     minZoom: zoom,
     maxZoom: zoom,
-    radius: CLUSTER_POINTS,
+    radius: CLUSTER_POINTS / 2 ** (exactZoom - zoom),
     extent: WORLD_POINTS,
   }).load(
     places.map((place) => ({

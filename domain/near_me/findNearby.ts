@@ -29,11 +29,20 @@ export interface Nearby {
   nearestBeyond?: Place;
 }
 
-export const nearestFirst = (places: Place[], from: LatLng) =>
+const nearestFirst = (places: Place[], from: LatLng) =>
   places
     .map((place) => ({ place, km: distanceKm(from, place) }))
     .sort((a, b) => a.km - b.km)
     .map(({ place }) => place);
+
+/** A place known only by its town counts as a kilometre off at least, even from the town square. */
+function doorsFirst(places: Place[], from: LatLng): Place[] {
+  const beyond = places.findIndex((place) => distanceKm(from, place) > 1);
+  const close = beyond < 0 ? places : places.slice(0, beyond);
+  const vague = close.filter((place) => place.approximate);
+  if (vague.length === 0) return places;
+  return close.filter((place) => !place.approximate).concat(vague, places.slice(close.length));
+}
 
 function clocksFor(open: Filters['open'], now: number): ZoneClocks {
   if (typeof open === 'string') return zoneClocks(now);
@@ -67,7 +76,7 @@ export function findNearby(tables: CatalogueTables, query: NearbyQuery): Nearby 
   const places = openPlaces(tables);
   const { centre, from = centre } = query;
   const wanted = places.within(centre, query.km).filter(isWanted);
-  const inRange = from === centre ? wanted : nearestFirst(wanted, from);
+  const inRange = doorsFirst(from === centre ? wanted : nearestFirst(wanted, from), from);
   const nearby: Nearby = { matches: open === 'any' ? inRange : [], unknown: [] };
   for (const place of open === 'any' ? [] : inRange) {
     const state = stateOf(place);

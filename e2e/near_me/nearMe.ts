@@ -11,7 +11,7 @@ export const located = (geolocation: typeof NAPA & { accuracy?: number }) => ({
   permissions: ['geolocation'],
 });
 
-export const openNearMe = (phone: Phone) => phone.tap(/near me/i);
+export const openNearMe = (phone: Phone) => phone.tap('Near me');
 
 /** Only the wall clock moves, so timers keep running. */
 export const setClock = (phone: Phone, utc: string) => phone.page.clock.setSystemTime(`${utc}Z`);

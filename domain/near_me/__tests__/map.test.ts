@@ -71,7 +71,7 @@ describe('pins', () => {
   test('hold every place exactly once, at every zoom', () => {
     const property = fc.property(
       scattered,
-      fc.integer({ min: 3, max: MAX_ZOOM }),
+      fc.integer({ min: 6, max: 2 * MAX_ZOOM }).map((halves) => halves / 2),
       (points, zoom) => {
         const pins = clusterPlaces(placesAt(points), zoom);
         const keys = pins.flatMap((pin) => pin.places.map(({ key }) => Number(key)));

@@ -1,10 +1,8 @@
 import { parseArgs } from 'node:util';
 import { parseISO } from 'date-fns/parseISO';
-import { NO_FILTERS } from '../../../domain/near_me/choices';
-import { findNearby } from '../../../domain/near_me/findNearby';
 import { distanceKm } from '../../../domain/near_me/geo';
 import { zoneClocks } from '../../../domain/near_me/localClock';
-import { summaryOfPlace } from '../../../domain/near_me/openPlaces';
+import { openPlaces, summaryOfPlace } from '../../../domain/near_me/openPlaces';
 import { openState } from '../../../domain/near_me/openStatus';
 import { openCatalogueFolder } from '../folder';
 
@@ -45,8 +43,8 @@ export function run(args: string[]): void {
 
   const tables = openCatalogueFolder(values.from);
   const clocks = zoneClocks(now);
-  const { matches, nearestBeyond } = findNearby(tables, { centre, km, now, filters: NO_FILTERS });
-  const venues = matches.map((place) => {
+  const places = openPlaces(tables);
+  const venues = places.within(centre, km).map((place) => {
     const { id, name } = summaryOfPlace(tables, place);
     const status = openState(place.hours, clocks(place.timeZone));
     return { id, name, km: Number(distanceKm(centre, place).toFixed(3)), status };
@@ -57,9 +55,10 @@ export function run(args: string[]): void {
     (venue) => `${venue.km.toFixed(1).padStart(7)} km  ${venue.status.padEnd(7)}  ${venue.name}`,
   );
   lines.push(`Venues within ${km} km: ${venues.length}`);
-  if (nearestBeyond) {
-    const { name } = summaryOfPlace(tables, nearestBeyond);
-    lines.push(`The nearest is ${name}, ${distanceKm(centre, nearestBeyond).toFixed(1)} km away.`);
+  const nearest = venues.length === 0 && places.nearest(centre, () => true);
+  if (nearest) {
+    const { name } = summaryOfPlace(tables, nearest);
+    lines.push(`The nearest is ${name}, ${distanceKm(centre, nearest).toFixed(1)} km away.`);
   }
   console.log(lines.join('\n'));
 }

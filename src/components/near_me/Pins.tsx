@@ -67,7 +67,7 @@ export function ClusterPin({ count, open }: { count: number; open?: number }) {
 
 export function UserDot() {
   return (
-    <View style={[styles.target, styles.halo]}>
+    <View style={styles.halo}>
       <View style={styles.dot} />
     </View>
   );
@@ -99,7 +99,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 3,
     backgroundColor: colors.success,
   },
-  halo: { ...round, backgroundColor: mapColors.userHalo },
+  // Wider than any pin, since a pin often stands on it.
+  halo: { ...round, width: 60, height: 60, borderWidth: 1, borderColor: mapColors.user, backgroundColor: mapColors.userHalo },
   dot: {
     ...round,
     width: 16,

@@ -119,7 +119,7 @@ function PictureMarker(props: MapMarker & { map: L.Map }) {
         {picture}
       </button>
     ) : (
-      <div role="img" aria-label={label}>
+      <div role="img" aria-label={label} style={CENTRED}>
         {picture}
       </div>
     ),
@@ -127,4 +127,5 @@ function PictureMarker(props: MapMarker & { map: L.Map }) {
   );
 }
 
+const CENTRED = { display: 'grid', placeContent: 'center', height: TOUCH_TARGET };
 const BARE_BUTTON = { display: 'block', padding: 0, border: 0, background: 'none', cursor: 'pointer' };

@@ -10,7 +10,7 @@ const FONT = `11px ${fonts.medium}`;
 const LINE = 14;
 const PIN = 32;
 /** On the town, or clear of a pin that stands on it. */
-const DROPS = [0, 12, -12, 24, -24];
+const DROPS = [0, 12, -12, 24, -24, 32, -32];
 
 const ruler = document.createElement('canvas').getContext('2d')!;
 
@@ -34,10 +34,14 @@ function labelIcon(name: string, width: number, drop: number) {
 export function townMarkers(towns: TownLabel[], pins: LatLng[], view: Viewport): L.Marker[] {
   const screen = boxAround({ x: 0, y: 0 }, view.width, view.height);
   const taken = pins.map((pin) => boxAround(offsetFrom(view, pin), PIN, PIN));
+  const labelled: L.Point[] = [];
   const markers: L.Marker[] = [];
   ruler.font = FONT;
   for (const town of towns) {
     const { x, y } = offsetFrom(view, town);
+    // So close to a busier town, it is a suburb or another spelling.
+    if (labelled.some((other) => other.distanceTo([x, y]) < PIN)) continue;
+    labelled.push(L.point(x, y));
     const width = ruler.measureText(town.name).width + 6;
     const spot = DROPS.map((drop) => ({ drop, box: boxAround({ x, y: y + drop }, width, LINE) })).find(
       ({ box }) => screen.contains(box) && !taken.some((other) => other.overlaps(box)),
