@@ -85,7 +85,7 @@ test('@near_me a map that never loads gives way to the list, in miles for an Ame
   await phone.tap('Try again');
   await phone.tap('3 mi');
   await showMap(phone);
-  await phone.tap("Miller's Gate");
-  await expect(row(phone, "Miller's Gate")).toContainText('0.5 mi');
+  await phone.tap('Tin Lantern Cider');
+  await expect(row(phone, 'Tin Lantern Cider')).toContainText('2.4 mi');
   await phone.shot('near-map');
 });

@@ -2,7 +2,7 @@ import type { Phone } from '../support/phones';
 
 // The venues are those of e2e/fixtures/venues.csv, among the starter catalogue's.
 export const NAPA = { latitude: 38.2975, longitude: -122.2869 };
-export const BEAUNE = { latitude: 47.03, longitude: 4.87 };
+export const BEAUNE = { latitude: 47.03, longitude: 4.98 };
 export const TAVEUNI = { latitude: -16.8, longitude: 179.98 };
 export const MID_PACIFIC = { latitude: -10, longitude: -170 };
 
