@@ -49,13 +49,17 @@ function createSearch(tables: CatalogueTables) {
         typeof region === 'string' ? region : tables.summaryAt('region', region).id,
       )
       .flatMap((id) => index.docOf({ type: 'region', id }) ?? []);
-    const named = setOfDocs(docs, index.everything.bits.length);
+    const { everything } = index;
+    const named = inAny(
+      everything,
+      docs.length > 0 ? [setOfDocs(docs, everything.bits.length)] : [],
+    );
     const first = words.length > 0 ? [KEY.countries, KEY.featured] : [KEY.featured, KEY.countries];
     const wider = first.map((key) => [index.withKeys([key])]);
     return [
-      { docs: inAny(index.everything, docs.length > 0 ? [named] : []), ranking: () => wider },
+      { docs: named, ranking: () => wider },
       ...matches.map((found) => ({
-        docs: docs.length > 0 ? without(found.docs, named) : found.docs,
+        docs: without(found.docs, named),
         ranking: () => found.ranking().concat(wider),
       })),
     ];

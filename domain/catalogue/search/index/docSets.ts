@@ -28,17 +28,22 @@ export function selectAll(blockCount: number): Selection {
   return { bits: new Int32Array(blockCount).fill(-1), blocks };
 }
 
-function filter(from: Selection, sets: DocSet[], flip: number): Selection {
+export const isEmpty = ({ blocks }: Selection) => blocks.length === 0;
+
+/** The documents of `from` that are in at least one of `sets`. */
+export function inAny(from: Selection, sets: DocSet[]): Selection {
+  if (isEmpty(from)) return from;
   const { bits: fromBits, blocks: fromBlocks } = from;
   const bits = new Int32Array(fromBits.length);
   const blocks = [];
-  const first = sets[0];
-  const setCount = sets.length;
+  const { 0: first, 1: second, length: setCount } = sets;
   for (let at = 0, kept = 0, end = first ? fromBlocks.length : 0; at < end; at++) {
     const block = fromBlocks[at]!;
     let mask = first![block]!;
-    for (let set = 1; set < setCount; set++) mask |= sets[set]![block]!;
-    mask ^= flip;
+    if (second) {
+      mask |= second[block]!;
+      for (let set = 2; set < setCount; set++) mask |= sets[set]![block]!;
+    }
     if (mask !== 0 && (mask &= fromBits[block]!) !== 0) {
       bits[block] = mask;
       blocks[kept++] = block;
@@ -47,13 +52,16 @@ function filter(from: Selection, sets: DocSet[], flip: number): Selection {
   return { bits, blocks };
 }
 
-export const isEmpty = ({ blocks }: Selection) => blocks.length === 0;
-
-/** The documents of `from` that are in at least one of `sets`. */
-export const inAny = (from: Selection, sets: DocSet[]) =>
-  isEmpty(from) ? from : filter(from, sets, 0);
-
-export const without = (from: Selection, set: DocSet) => filter(from, [set], -1);
+export function without(from: Selection, removed: Selection): Selection {
+  if (isEmpty(removed)) return from;
+  const bits = from.bits.slice();
+  let emptied = false;
+  for (let at = 0; at < removed.blocks.length; at++) {
+    const block = removed.blocks[at]!;
+    if ((bits[block]! &= ~removed.bits[block]!) === 0) emptied = true;
+  }
+  return emptied ? inAny(from, [bits]) : { bits, blocks: from.blocks };
+}
 
 /** A document passes when each of the lists has a set that holds it. */
 export type Test = DocSet[][];

@@ -9,7 +9,6 @@ import {
   hasDoc,
   removeDoc,
   selectAll,
-  without,
   type DocSet,
 } from './docSets';
 import { indexEdits } from './indexEdits';
@@ -27,12 +26,13 @@ import {
 } from './layout';
 import { numberingOf } from './numbering';
 import { readLists, type FieldSets } from './postings';
-import { exactly, openTermTable, type Lines } from './termTable';
+import { exactly, lengthOf, openTermTable, type Lines } from './termTable';
 
 /** Lists longer than this, such as a first letter's, are kept after the query that read them. */
 const LONG_LISTS = 2500;
 const KEPT_LONG_READS = 64;
 const KEPT_RECENT_READS = 32;
+export const MAX_KEPT_SETS = (KEPT_LONG_READS + KEPT_RECENT_READS) * Object.keys(FIELD).length;
 
 const packedRegionKeys = (tables: CatalogueTables) =>
   regionKeys((id) => {
@@ -80,8 +80,7 @@ export function openIndex(tables: CatalogueTables) {
         then?.(fields);
         return fields;
       };
-      const length = ranges.reduce((sum, { start, end }) => sum + end - start, 0);
-      return length > LONG_LISTS ? longReads(key, decode) : decode();
+      return lengthOf(ranges) > LONG_LISTS ? longReads(key, decode) : decode();
     });
 
   function handDown(set: DocSet | undefined, onlyOfDrinks: boolean) {
@@ -129,8 +128,8 @@ export function openIndex(tables: CatalogueTables) {
     edits.entries.forEach((entry, index) => {
       if (entry.type === type && !entry.retired) addDoc(docs, firstEditedDoc + index);
     });
-    const retired = withKeys([KEY.retired])[0];
-    return retired ? without({ ...everything, bits: docs }, retired).bits : docs;
+    withKeys([KEY.retired])[0]?.forEach((retired, block) => (docs[block]! &= ~retired));
+    return docs;
   }
 
   const summaryOf = (type: RecordType, doc: number): Summary =>

@@ -14,6 +14,8 @@ const LEADING_DIGIT = 93;
 const LEADING_RADIX = 34;
 const BLOCK_WIDTH = 7;
 
+const markOf = (field: number) => String.fromCharCode(FIELD_MARK + field);
+
 function writeGap(gap: number): string {
   let digits = String.fromCharCode(LAST_DIGIT + (gap % LAST_RADIX));
   for (let rest = Math.floor(gap / LAST_RADIX); rest > 0; rest = Math.floor(rest / LEADING_RADIX)) {
@@ -27,7 +29,7 @@ export function writeList(docs: number[], field = 0): string {
   const gaps = docs
     .sort((a, b) => a - b)
     .map((doc, at) => (doc === docs[at - 1] ? '' : writeGap(doc - (docs[at - 1] ?? 0))));
-  return String.fromCharCode(FIELD_MARK + field) + gaps.join('');
+  return markOf(field) + gaps.join('');
 }
 
 /** A list of the first field, in whichever form is shorter. */
@@ -48,6 +50,9 @@ function readBitmap(text: string, start: number, into: DocSet): number {
   }
   return end;
 }
+
+export const hasField = (ranges: Lines[], field: number) =>
+  ranges.some(({ text, start, end }) => text.slice(start, end).includes(markOf(field)));
 
 /** The documents of each field. A field with none has no set. */
 export type FieldSets = (DocSet | undefined)[];

@@ -1,4 +1,5 @@
 import { MAX_PACK_BYTES } from '../../tables';
+import { recentValues } from '../remember';
 
 /*
  * A sorted table that is searched as text, with nothing parsed beforehand. Each of its shards is
@@ -12,6 +13,7 @@ const FIRST_LINE = 2;
 const NOT_ASCII = /[^ -~]/;
 const MAX_BYTES_PER_CHARACTER = 3;
 const REMEMBERED_PREFIX_LENGTH = 2;
+const KEPT_PREFIXES = 256;
 
 /** Whole lines of one shard, from `start` up to `end`. */
 export interface Lines {
@@ -89,15 +91,27 @@ function narrow(ranges: Lines[], prefix: string): Lines[] {
 
 export function openTermTable(shards: string[]) {
   const all = shards.map((text) => ({ text, start: FIRST_LINE, end: text.length - 1 }));
-  const knownLines = new Map<string, Lines[]>();
+  const knownLines = new Map<string, Lines[]>([['', all]]);
+  const recentLines = recentValues<Lines[]>(KEPT_PREFIXES);
   const knownLetters = new Map<string, string[]>();
 
-  /** The lines whose term begins with `prefix`. */
-  function find(prefix: string): Lines[] {
+  function around(prefix: string): Lines[] {
     const head = prefix.slice(0, REMEMBERED_PREFIX_LENGTH);
     let ranges = knownLines.get(head);
-    if (!ranges) knownLines.set(head, (ranges = narrow(all, head)));
-    return head === prefix ? ranges : narrow(ranges, prefix);
+    if (!ranges) knownLines.set(head, (ranges = narrow(around(head.slice(0, -1)), head)));
+    return ranges;
+  }
+
+  /** The lines whose term begins with `prefix`. */
+  const find = (prefix: string) => recentLines(prefix, () => narrow(around(prefix), prefix));
+
+  function has(prefix: string): boolean {
+    const ranges = around(prefix);
+    for (let at = 0; at < ranges.length; at++) {
+      const { text, start, end } = ranges[at]!;
+      if (text.startsWith(prefix, seek(text, start, end, prefix, false))) return true;
+    }
+    return false;
   }
 
   /** The characters below `limit` that follow `prefix` in some term. */
@@ -117,10 +131,13 @@ export function openTermTable(shards: string[]) {
     return letters;
   }
 
-  return { find, lettersAfter, has: (prefix: string) => find(prefix).length > 0 };
+  return { find, lettersAfter, has };
 }
 
 export type TermTable = ReturnType<typeof openTermTable>;
+
+export const lengthOf = (ranges: Lines[]) =>
+  ranges.reduce((sum, { start, end }) => sum + end - start, 0);
 
 export const valuesIn = ({ text, start, end }: Lines) =>
   text

@@ -2,14 +2,17 @@ import type { SearchIndex } from '../index/openIndex';
 import { exactly, type TermTable } from '../index/termTable';
 import { isUnspaced, PHRASE_JOINER, phraseOf, unique } from '../language/words';
 import { recentValues } from '../remember';
-import { readPhrases, type Meaning } from './readPhrases';
+import { beginsTown, readPhrases, type Meaning } from './readPhrases';
 import type { Word } from './readQuery';
 
+/** A shorter word has so many neighbours that most are beside the point. */
+export const LONG_WORD = 5;
 const LONGEST_CORRECTED = 40;
-const SHORTEST_UNFINISHED = 4;
+/** A shorter word is neither split in two nor taken for a mistyped beginning. */
+const SHORTEST_GUESSED = 4;
 const MAX_WORDS_BEFORE = 2;
 const MAX_REREADINGS = 8;
-const KEPT_WORDS = 16;
+const KEPT_WORDS = 48;
 const AFTER_ASCII = '\x7f';
 const AFTER_ALPHABETS = '\u3000';
 
@@ -34,10 +37,13 @@ function neighboursIn(table: TermTable, stem: string, word: string): string[] {
   return found;
 }
 
+const MEANINGS = ['keys', 'towns', 'hintedKeys', 'hintedTowns'] as const;
+const WAYS = [...MEANINGS, 'begun', 'pieces'] as const;
+
 const merge = (a: string[], b: string[]) => (b.length === 0 ? a : unique(a.concat(b)));
 
 function addMeaning(word: Word, meaning: Meaning) {
-  for (const part of ['keys', 'towns', 'hintedKeys', 'hintedTowns'] as const) {
+  for (const part of MEANINGS) {
     word[part] = merge(word[part], meaning[part]);
   }
 }
@@ -46,6 +52,8 @@ function addSpellings(word: Word, whole: string[], begun: string[]) {
   word.whole = merge(word.whole, whole.map(exactly));
   word.begun = merge(word.begun, whole.map(exactly).concat(begun));
 }
+
+const addPieces = (word: Word, pieces: string[]) => (word.pieces = [...word.pieces, pieces]);
 
 export function createCorrector(index: SearchIndex) {
   const { words: terms, phrases } = index;
@@ -56,11 +64,17 @@ export function createCorrector(index: SearchIndex) {
       unique(neighboursIn(phrases, stem, word).concat(neighboursIn(terms, stem, word))),
     );
 
-  function correctInNames(word: Word, unfinished: boolean) {
+  function correctInNames(word: Word, unfinished: boolean, asTown: boolean) {
     const others = neighbours('', word.text);
     const shortened = word.text.slice(0, -1);
     const begun = others.filter((other) => other === shortened || !other.startsWith(shortened));
-    addSpellings(word, others.filter(isTerm), unfinished ? begun : []);
+    const whole = others.filter(isTerm);
+    addSpellings(word, whole, unfinished ? begun : []);
+    if (asTown)
+      word.hintedTowns = merge(
+        word.hintedTowns,
+        whole.map(exactly).filter((term) => beginsTown(index, term)),
+      );
   }
 
   /** Reads the query again with each neighbour that makes a phrase, or goes on with one. */
@@ -69,10 +83,13 @@ export function createCorrector(index: SearchIndex) {
     const others: string[] = [];
     for (let start = Math.max(0, at - MAX_WORDS_BEFORE); start <= at; start++) {
       const stem = start < at ? phraseOf(texts.slice(start, at)) + PHRASE_JOINER : '';
-      const ends = (table: TermTable, other: string) =>
-        table.has(exactly(stem + other)) || table.has(stem + other + PHRASE_JOINER);
+      const fits = (phrase: string) =>
+        phrases.has(exactly(phrase)) ||
+        phrases.has(phrase + PHRASE_JOINER) ||
+        (phrase.includes(PHRASE_JOINER) && isTerm(phrase)) ||
+        (at + 1 < texts.length && terms.has(phrase + PHRASE_JOINER + texts[at + 1]));
       const all = neighbours(stem, texts[at]!);
-      others.push(...all.filter((other) => ends(phrases, other) || ends(terms, other)));
+      others.push(...all.filter((other) => fits(stem + other)));
       if (unfinished) others.push(...all.filter((other) => phrases.has(stem + other)));
     }
     for (const other of unique(others).slice(0, MAX_REREADINGS)) {
@@ -81,37 +98,59 @@ export function createCorrector(index: SearchIndex) {
     }
   }
 
-  function correctSpaces(words: Word[], at: number, split: boolean) {
-    const word = words[at]!;
-    const next = words[at + 1];
-    if (next && terms.has(word.text + next.text)) {
-      const joined = [word.text + next.text];
-      for (const part of [word, next]) addSpellings(part, joined, split ? joined : []);
+  /** "trailranger", or "trailbranger" with a letter for the space. */
+  function correctMissingSpace(word: Word) {
+    const { text } = word;
+    for (let cut = 1; cut < text.length; cut++) {
+      const before = text.slice(0, cut);
+      if (isUnspaced(text)) {
+        if (cut > 1 && cut < text.length - 1) addPieces(word, [before, text.slice(cut)]);
+      } else if (isTerm(before)) {
+        for (const after of [text.slice(cut), text.slice(cut + 1)].filter(isTerm))
+          addPieces(word, [before, after]);
+      }
     }
-    for (let cut = 1; split && cut < word.text.length; cut++) {
-      const parts = [word.text.slice(0, cut), word.text.slice(cut)];
-      const sound = isUnspaced(word.text)
-        ? parts.every((part) => part.length > 1)
-        : parts.every(isTerm);
-      if (sound) word.pieces = [...word.pieces, parts];
+  }
+
+  /** "hop yard" and, if `thorough`, "hop ard" and "trai lranger". */
+  function correctStraySpace(word: Word, next: Word, thorough: boolean) {
+    const joined = word.text + next.text;
+    const letters = thorough ? terms.lettersAfter(word.text, AFTER_ALPHABETS) : [];
+    const whole = ['', ...letters].map((letter) => word.text + letter + next.text).filter(isTerm);
+    const begun = thorough && terms.has(joined) ? [joined] : [];
+    const moved = (thorough ? [word.text.length - 1, word.text.length + 1] : [])
+      .map((cut) => [joined.slice(0, cut), joined.slice(cut)])
+      .filter((pieces) => pieces.every(isTerm));
+    for (const part of [word, next]) {
+      addSpellings(part, whole, begun);
+      for (const pieces of moved) addPieces(part, pieces);
     }
   }
 
   /**
    * The query with each suspect word also standing for what is one slip away: a letter or a space
    * that is missing, extra, wrong or swapped. `thorough` is for a query that found nothing.
+   * Undefined when there is nothing to add.
    */
-  return (typed: Word[], isSuspect: (word: Word) => boolean, thorough: boolean): Word[] => {
+  return (
+    typed: Word[],
+    isSuspect: (word: Word) => boolean,
+    thorough: boolean,
+  ): Word[] | undefined => {
     const words = typed.map((word) => ({ ...word }));
     typed.forEach((word, at) => {
       const { text } = word;
       if (text.length > LONGEST_CORRECTED) return;
-      correctSpaces(words, at, thorough);
+      if (at + 1 < words.length) correctStraySpace(words[at]!, words[at + 1]!, thorough);
+      if (thorough && text.length >= SHORTEST_GUESSED) correctMissingSpace(words[at]!);
       if (!isSuspect(word) || isUnspaced(text) || /^\d+$/.test(text)) return;
-      const unfinished = thorough && at === words.length - 1 && text.length >= SHORTEST_UNFINISHED;
-      correctInNames(words[at]!, unfinished);
-      correctInPhrases(words, at, unfinished);
+      const unfinished = thorough && at === words.length - 1 && text.length >= SHORTEST_GUESSED;
+      const beyondNames = thorough || text.length >= LONG_WORD;
+      correctInNames(words[at]!, unfinished, beyondNames);
+      if (beyondNames) correctInPhrases(words, at, unfinished);
     });
-    return words;
+    return words.some((word, at) => WAYS.some((way) => word[way] !== typed[at]![way]))
+      ? words
+      : undefined;
   };
 }

@@ -1,16 +1,18 @@
 import { RECORD_TYPES } from '../../kinds';
 import { countDocs, without, type Selection } from '../index/docSets';
 import type { SearchIndex } from '../index/openIndex';
+import { lengthOf } from '../index/termTable';
 import { isTradeWord } from '../language/smallWords';
-import { createCorrector } from './corrections';
-import { match, type Match } from './match';
+import { createCorrector, LONG_WORD } from './corrections';
+import { match, type Match, type WordMatch } from './match';
 import { isUnderstood } from './readPhrases';
 import type { Word } from './readQuery';
 
 /** With this many matches as typed, a query is taken to hold no slip. */
 const ENOUGH = 20;
-/** Short words have too many neighbours to be doubted while they match something. */
-const SHORTEST_DOUBTED = 5;
+const SHORTEST_DOUBTED = 3;
+/** A word whose lists are longer than this is too common to be a slip itself. */
+const COMMON_WORD = 500;
 
 export function createMatcher(index: SearchIndex) {
   const correct = createCorrector(index);
@@ -27,12 +29,17 @@ export function createMatcher(index: SearchIndex) {
     word.pieces.length + word.hintedKeys.length + word.hintedTowns.length === 0 &&
     !word.begun.some(index.words.has);
 
-  function suspectsIn(words: Word[], found: number): (word: Word) => boolean {
-    if (found > 0)
-      return (word) =>
-        word.text.length >= SHORTEST_DOUBTED && word.keys.length === 0 && !word.optional;
+  const isRare = ({ text, keys }: Word) =>
+    keys.length === 0 && lengthOf(index.words.find(text)) < COMMON_WORD;
+
+  function suspectsAmongFew({ hasWholeWords }: WordMatch) {
+    const shortest = hasWholeWords() ? LONG_WORD : SHORTEST_DOUBTED;
+    return (word: Word) => !word.optional && word.text.length >= shortest && isRare(word);
+  }
+
+  function suspectsAmongNone(words: Word[]) {
     if (words.some(isUnknown)) return isUnknown;
-    return (word) => word.text.length > 1 && !word.optional;
+    return (word: Word) => !word.optional && word.text.length >= SHORTEST_DOUBTED;
   }
 
   /** What matches as typed and then, if that is little, what matches once a slip is put right. */
@@ -43,9 +50,10 @@ export function createMatcher(index: SearchIndex) {
     const isPlain = words.every(({ optional, keys }) => optional || keys.length > 0);
     if (found >= ENOUGH || isPlain) return [asTyped];
 
-    const corrected = match(index, correct(words, suspectsIn(words, found), found === 0), scope);
-    if (found > 0)
-      return [asTyped, { ...corrected, docs: without(corrected.docs, asTyped.docs.bits) }];
+    const isSuspect = found > 0 ? suspectsAmongFew(asTyped) : suspectsAmongNone(words);
+    const rewritten = correct(words, isSuspect, found === 0);
+    const corrected = rewritten ? match(index, rewritten, scope) : asTyped;
+    if (found > 0) return [asTyped, { ...corrected, docs: without(corrected.docs, asTyped.docs) }];
     if (tally(corrected) > 0) return [asTyped, corrected];
 
     // "Domaine Leflaive" may be listed as "Leflaive".

@@ -47,7 +47,7 @@ export function hitsOf(index: SearchIndex, type: RecordType, matches: Match[]): 
     const passed = passing(docs, tests[0]);
     const better = best(passed, tests.slice(1), limit);
     if (better.length === limit) return better;
-    const rest = isEmpty(passed) ? docs : without(docs, passed.bits);
+    const rest = without(docs, passed);
     return better.concat(best(rest, tests.slice(1), limit - better.length));
   }
 

@@ -1,4 +1,4 @@
-import { inAny, passing, type DocSet, type Selection, type Test } from '../index/docSets';
+import { inAny, isEmpty, passing, type DocSet, type Selection, type Test } from '../index/docSets';
 import { isRegionKey, KEY } from '../index/layout';
 import type { SearchIndex } from '../index/openIndex';
 import { leadsToPlace, lengthsOf } from '../language/smallWords';
@@ -11,6 +11,11 @@ export interface Match {
   docs: Selection;
   /** Passing an earlier test counts for more than passing all the later ones. */
   ranking: () => Test[];
+}
+
+export interface WordMatch extends Match {
+  /** Some name holds every word in full. */
+  hasWholeWords: () => boolean;
 }
 
 interface Clue extends Evidence {
@@ -65,7 +70,7 @@ function rankingOf(index: SearchIndex, clues: Clue[], described: boolean): Test[
 }
 
 /** The documents in `scope` that hold every word that counts. */
-export function match(index: SearchIndex, words: Word[], scope: Selection): Match {
+export function match(index: SearchIndex, words: Word[], scope: Selection): WordMatch {
   const clues = words.map((word): Clue => Object.assign(evidenceFor(index, word), { word }));
   const needed = clues.filter(({ word }) => !word.optional);
   const described = isDescription(words);
@@ -91,5 +96,15 @@ export function match(index: SearchIndex, words: Word[], scope: Selection): Matc
     docs = inAny(docs, places.concat(clue.meant, names));
   }
 
-  return { docs, ranking: once(() => rankingOf(index, clues, described)) };
+  return {
+    docs,
+    ranking: once(() => rankingOf(index, clues, described)),
+    hasWholeWords: () =>
+      !isEmpty(
+        passing(
+          docs,
+          needed.map(({ whole }) => whole),
+        ),
+      ),
+  };
 }

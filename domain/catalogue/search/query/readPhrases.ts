@@ -1,5 +1,6 @@
 import { FIELD, isDrinkKey, KEY_SEPARATOR } from '../index/layout';
 import type { SearchIndex } from '../index/openIndex';
+import { hasField } from '../index/postings';
 import { exactly, valuesIn } from '../index/termTable';
 import { isSmallWord } from '../language/smallWords';
 import { isUnspaced, PHRASE_JOINER, phraseOf } from '../language/words';
@@ -27,12 +28,15 @@ function keysOf({ phrases }: SearchIndex, prefix: string): string[] {
     : Array.from(new Set(values.join(KEY_SEPARATOR).split(KEY_SEPARATOR)));
 }
 
+export const beginsTown = ({ words }: SearchIndex, prefix: string) =>
+  hasField(words.find(prefix), FIELD.town);
+
 function namedBy(index: SearchIndex, phrase: string) {
   const whole = exactly(phrase);
   const asPlural = phrase.endsWith('s') ? keysOf(index, exactly(phrase.slice(0, -1))) : [];
   return {
     keys: keysOf(index, whole).concat(asPlural.filter(isDrinkKey)),
-    towns: index.withWords([whole])[FIELD.town] ? [whole] : [],
+    towns: beginsTown(index, whole) ? [whole] : [],
   };
 }
 
@@ -77,7 +81,7 @@ export function readPhrases(index: SearchIndex, words: string[], unfinished: boo
 
     for (const { end, prefix } of hints) {
       const keys = keysOf(index, prefix);
-      const isTown = index.withWords([prefix])[FIELD.town];
+      const isTown = beginsTown(index, prefix);
       for (const meaning of meanings.slice(start, end)) {
         meaning.hintedKeys = meaning.hintedKeys.concat(keys);
         if (isTown) meaning.hintedTowns.push(prefix);

@@ -10,9 +10,9 @@ function mix(from: string, to: string, share: number): string {
   return `rgb(${channels.join()})`;
 }
 
-/** Every picture is drawn in shades of one category's colour. */
+/** Every picture is drawn in shades of its category's colour, or of the app's own. */
 export function paletteOf(tint: Tint) {
-  const main = categoryColors[tint];
+  const main = tint === 'other' ? colors.accent : categoryColors[tint];
   const dusk = (share: number) => mix(main, colors.band, share);
   return {
     light: mix(main, colors.white, 0.8),
