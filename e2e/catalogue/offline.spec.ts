@@ -54,6 +54,7 @@ test('@catalogue without the download a page shows what the phone knows; the dow
   await test.step('removing it leaves the core', async () => {
     await phone.tap('Back');
     await phone.tab('Profile');
+    await phone.tap('Settings');
     await phone.tap(/^Offline catalogue/);
     await phone.tap('Remove download');
     await phone.answer('Remove');

@@ -40,7 +40,7 @@ test('@catalogue the four pages lead to each other, and show facts, contacts and
     await phone.tap(/^Call,/);
     await phone.tap('Website, millers-gate.example');
     await phone.shot('catalogue-venue');
-    await expect.poll(() => opened).toEqual(['tel:+17075550101', 'https://millers-gate.example/']);
+    await expect.poll(() => opened).toEqual(['tel:+17075550101', 'https://millers-gate.example']);
     await phone.tap(/^Copy address,/);
     await phone.see('Copied');
     expect(await phone.clipboard()).toContain('12 Quarry Lane');

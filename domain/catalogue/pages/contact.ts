@@ -1,3 +1,5 @@
+import { foldText } from '../../text';
+
 const WEB_ADDRESS = /^https?:\/\/(?:[^\s/?#\\]*@)?(?:www\.)?([^\s/?#\\@]+)(?:[/?#]\S*)?$/i;
 const FIRST_NUMBER = /\+?\d[\d\s().\-‐–/]*/;
 const SHORTEST_NUMBER = 5;
@@ -14,4 +16,10 @@ export function phoneLink(phone: string): string | undefined {
   // In "+49 (0) 6531 …" the zero is for callers at home, who leave the country code out.
   const dialled = written.replace(/^(\+\d+\)?\s*)\(0\)/, '$1').replace(/[^\d+]/g, '');
   return dialled.length >= SHORTEST_NUMBER ? `tel:${dialled}` : undefined;
+}
+
+/** A street alone would not be found by the map that it is pasted into. */
+export function fullAddress({ address, town }: { address?: string; town?: string }) {
+  const lacksTown = address && town && !foldText(address).includes(foldText(town));
+  return lacksTown && !address.includes(',') ? `${address}, ${town}` : address;
 }

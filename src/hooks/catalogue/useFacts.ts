@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { phoneLink, websiteLink } from '../../../domain/catalogue/pages/contact';
+import { fullAddress, phoneLink, websiteLink } from '../../../domain/catalogue/pages/contact';
 import type { Venue } from '../../../domain/catalogue/records';
 import type { Summary } from '../../../domain/catalogue/tables';
 import type { Fact } from '../../components/catalogue/page/FactCard';
@@ -16,7 +16,9 @@ export function useFacts(summary: Summary) {
   const { copy, open } = useContactActions();
   const { region, path } = useRegionPath(summary);
 
-  function contact({ address = '', phone = '', website, visitInfo }: Partial<Venue> = {}): Fact[] {
+  function contact(venue: Partial<Venue> = {}): Fact[] {
+    const { phone = '', website, visitInfo } = venue;
+    const address = fullAddress(venue) ?? '';
     const site = websiteLink(website);
     const number = phoneLink(phone);
     return [

@@ -1,4 +1,4 @@
-import { phoneLink, websiteLink } from '../contact';
+import { fullAddress, phoneLink, websiteLink } from '../contact';
 import { provenanceOf } from '../provenance';
 
 test.each([
@@ -25,6 +25,15 @@ test.each([
   ['ask at the gate', undefined],
 ])('the number %s dials %s', (phone, link) => {
   expect(phoneLink(phone)).toBe(link);
+});
+
+test.each([
+  ['12 Quarry Lane', '12 Quarry Lane, Napa'],
+  ['12 Quarry Lane NAPA', '12 Quarry Lane NAPA'],
+  ['12 Quarry Lane, Oak Knoll', '12 Quarry Lane, Oak Knoll'],
+  [undefined, undefined],
+])('the address %s in Napa is given as %s', (address, full) => {
+  expect(fullAddress({ address, town: 'Napa' })).toBe(full);
 });
 
 test('a record shows a day only where it has one of its own', () => {

@@ -26,11 +26,11 @@ export function ShareCard({ summary, ref }: { summary: Summary; ref: Ref<View> }
         <KindArt {...artOf(summary)} />
       </View>
       <View style={styles.words}>
-        <Text variant="caption" color="white">
+        <Text variant="caption" color="accent">
           {t(`common.type.${type}`)}
         </Text>
         <Text variant="display">{name}</Text>
-        <Text variant="secondary" color="white" style={styles.place}>
+        <Text variant="secondary" style={styles.place}>
           {[type === 'drink' && producerName, place].filter(Boolean).join(' · ')}
         </Text>
         <RecordBadges summary={summary} />
@@ -38,11 +38,11 @@ export function ShareCard({ summary, ref }: { summary: Summary; ref: Ref<View> }
       <View style={styles.foot}>
         <View style={styles.link}>
           <Text variant="strong">{t('common.appName')}</Text>
-          <Text variant="caption" color="onSelected">
+          <Text variant="caption" color="white">
             {linkTo(target)}
           </Text>
           {type !== 'region' && mayBeFromSakenowa(summary) && (
-            <Text variant="caption" color="body">
+            <Text variant="caption" color="white">
               {t('catalogue.source.sakenowa')}
             </Text>
           )}
@@ -54,7 +54,7 @@ export function ShareCard({ summary, ref }: { summary: Summary; ref: Ref<View> }
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: colors.primary },
+  card: { backgroundColor: colors.card },
   stage: { height: 150 },
   words: { padding: space.xl, gap: space.xs },
   place: { marginBottom: space.xs },
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     gap: space.lg,
     paddingHorizontal: space.xl,
     paddingVertical: space.lg,
-    backgroundColor: colors.selected,
+    backgroundColor: colors.primary,
   },
   link: { flex: 1, gap: space.xs },
 });
