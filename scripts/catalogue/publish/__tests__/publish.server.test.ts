@@ -20,7 +20,7 @@ import {
 import { db } from '../../../../functions/src/shared/firebase';
 import { newCaller } from '../../../../functions/test/callers';
 import { clientOf } from '../../../../functions/test/rules';
-import { catalogueServer } from '../../../../src/api/catalogue';
+import { meteredServer } from '../../../../src/api/__tests__/meteredServer';
 import { publishEdition, type PublishOptions } from '../publishEdition';
 
 const publish = (lists: Partial<Catalogue> = {}, options: Partial<PublishOptions> = {}) =>
@@ -37,11 +37,11 @@ const rename = (id: string, name: string): RecordChange => ({
 let uid: string;
 
 async function newPhone() {
-  const server = catalogueServer(clientOf(uid));
+  const { server, used } = meteredServer(clientOf(uid));
   const keeper = createCatalogueKeeper({ server, store: memoryStore(), sha256, now: Date.now });
   await keeper.refresh();
   await keeper.startDownload();
-  return { ...keeper, server };
+  return { ...keeper, used };
 }
 
 beforeAll(async () => {
@@ -137,19 +137,13 @@ test('a refresh after one edit costs at most 10 reads and 50 kB', async () => {
   const phone = await newPhone();
   await edit('producer', rename('adler', 'Adlerhof'));
 
-  const spies = (['readHead', 'readPack', 'readEdits', 'readRecord'] as const).map((name) =>
-    jest.spyOn(phone.server, name),
-  );
+  const used = Object.assign(phone.used, { requests: 0, reads: 0, answers: [] });
   await phone.refresh();
-  const answers = await Promise.all(
-    spies.flatMap(({ mock }) => mock.results.map(({ value }) => value)),
-  );
 
   expect(phone.getState().tables!.summary('producer', 'adler')!.name).toBe('Adlerhof');
-  // An empty query is billed as one read, and each request's rule looks the account up.
-  const documents = answers.map((answer) => Math.max(1, [answer].flat().length));
-  expect(documents.reduce((sum, count) => sum + count + 1, 0)).toBeLessThanOrEqual(10);
-  expect(JSON.stringify(answers).length).toBeLessThan(50_000);
+  // The rules look the account up for each request, which is billed too.
+  expect(used.reads + used.requests).toBeLessThanOrEqual(10);
+  expect(JSON.stringify(used.answers).length).toBeLessThan(50_000);
 });
 
 test('a record that breaks the schema is refused, and nothing is written', async () => {
