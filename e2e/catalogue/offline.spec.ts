@@ -14,7 +14,9 @@ const fillStorage = (phone: Phone) =>
     };
   });
 
-test('@catalogue without the download a page shows what the phone knows; the download resumes and is removed', async ({ newPhone }) => {
+test('@catalogue without the download a page shows what the phone knows; the download resumes and is removed', async ({
+  newPhone,
+}) => {
   const [phone, venue] = await Promise.all([newPhone(), pathOf('venue', "Miller's Gate")]);
   await phone.tap(OFFER);
   await phone.see(/^[\d.]+ MB$/);
@@ -65,7 +67,9 @@ test('@catalogue without the download a page shows what the phone knows; the dow
   });
 });
 
-test('@check9 @catalogue after the download, a producer and own notes open in airplane mode', async ({ newPhone }) => {
+test('@check9 @catalogue after the download, a producer and own notes open in airplane mode', async ({
+  newPhone,
+}) => {
   const phone = await newPhone();
   await phone.tap(OFFER);
   await phone.tap('Download catalogue');

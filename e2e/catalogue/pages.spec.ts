@@ -16,7 +16,9 @@ async function catchOpenedAddresses(phone: Phone) {
   return opened;
 }
 
-test('@catalogue the four pages lead to each other, and show facts, contacts and sources', async ({ newPhone }) => {
+test('@catalogue the four pages lead to each other, and show facts, contacts and sources', async ({
+  newPhone,
+}) => {
   const phone = await newPhone({ link: await pathOf('producer', 'Château Margaux') });
   await phone.see("The first growth that shares its appellation's name.");
   await phone.see('Hours not supplied');
@@ -62,14 +64,26 @@ test('@catalogue the four pages lead to each other, and show facts, contacts and
   });
 });
 
-test('@catalogue a page is shared as a picture with its link, and follows edits', async ({ newPhone }) => {
+test('@catalogue a page is shared as a picture with its link, and follows edits', async ({
+  newPhone,
+}) => {
   const id = randomUUID();
   const save = (fields: Partial<Producer>) =>
     db.runTransaction((transaction) =>
-      saveRecord(transaction, { by: 'producer', now: Date.now() }, {
-        type: 'producer',
-        record: aProducer(id, { name: 'Weingut Sonnenuhrblick', regionId: 'de', source: [], description: 'Steep slate.', ...fields }),
-      }),
+      saveRecord(
+        transaction,
+        { by: 'producer', now: Date.now() },
+        {
+          type: 'producer',
+          record: aProducer(id, {
+            name: 'Weingut Sonnenuhrblick',
+            regionId: 'de',
+            source: [],
+            description: 'Steep slate.',
+            ...fields,
+          }),
+        },
+      ),
     );
   await save({});
   const link = `${ORIGIN}/producer/${id}`;

@@ -1,12 +1,4 @@
-import {
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  renameSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import {
   parseManifest,
@@ -19,6 +11,7 @@ import { unpackCatalogue } from '../../domain/catalogue/packs/recordPacks';
 import type { Catalogue } from '../../domain/catalogue/records';
 import type { CatalogueTables } from '../../domain/catalogue/tables';
 import { buildEdition, sha256, type Edition } from '../../functions/src/catalogue/edition';
+import { replaceFile } from './files';
 
 const MANIFEST_FILE = 'manifest.json';
 const PACK_FILE = /\.[0-9a-f]{12}\.pack\.json$/;
@@ -30,13 +23,8 @@ const unusable = (dir: string, fault: string) =>
 /** The manifest is replaced last, so a build that is cut off leaves the previous one whole. */
 export function writeCatalogueFolder(dir: string, catalogue: Catalogue): Manifest {
   const { manifest, files } = buildEdition(catalogue);
-  mkdirSync(dir, { recursive: true });
-  const replace = (file: string, text: string) => {
-    writeFileSync(join(dir, `${file}.part`), text);
-    renameSync(join(dir, `${file}.part`), join(dir, file));
-  };
-  for (const pack of manifest.packs) replace(fileOf(pack), files[pack.name]!);
-  replace(MANIFEST_FILE, JSON.stringify(manifest, null, 2));
+  for (const pack of manifest.packs) replaceFile(join(dir, fileOf(pack)), files[pack.name]!);
+  replaceFile(join(dir, MANIFEST_FILE), JSON.stringify(manifest, null, 2));
 
   const current = new Set(manifest.packs.map(fileOf));
   for (const file of readdirSync(dir)) {

@@ -16,4 +16,4 @@ export function provenanceOf(record: Sourced) {
 
 /** Sakenowa asks for a credit wherever its data shows, and a summary does not name its sources. */
 export const mayBeFromSakenowa = ({ type, country, categories }: Summary) =>
-  country === 'JP' && (type === 'region' || categories.includes('sake'));
+  type !== 'region' && country === 'JP' && categories.includes('sake');

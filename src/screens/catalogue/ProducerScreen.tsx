@@ -40,7 +40,7 @@ function ProducerBody(props: BodyProps<'producer'>) {
         action={{
           label: t('catalogue.page.suggest'),
           variant: 'neutral',
-          onPress: () => navigate('Suggest', { type }),
+          onPress: () => navigate('Suggest', { type, producerId: summary.id }),
         }}
       />
     );

@@ -4,6 +4,7 @@ import { Description } from '../../components/catalogue/page/Description';
 import { FactCard } from '../../components/catalogue/page/FactCard';
 import { PageBody } from '../../components/catalogue/page/PageBody';
 import { RecordPage, type BodyProps } from '../../components/catalogue/page/RecordPage';
+import { RegionContents } from '../../components/catalogue/RegionContents';
 import { Button } from '../../components/common';
 import { useFacts } from '../../hooks/catalogue/useFacts';
 import type { ScreenProps } from '../../navigation/types';
@@ -27,6 +28,7 @@ function RegionBody({ summary, record }: BodyProps<'region'>) {
         label={t('catalogue.page.placesToVisit')}
         onPress={() => navigate('NearMe', { regionId: summary.id })}
       />
+      <RegionContents regionId={summary.id} />
     </PageBody>
   );
 }

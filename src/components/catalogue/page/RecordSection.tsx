@@ -13,7 +13,7 @@ interface Props {
 export function RecordSection({ title, records, onSeeAll }: Props) {
   const { t } = useTranslation();
   if (records.length === 0) return null;
-  const seeAll = t('catalogue.page.seeAll');
+  const seeAll = t('search.seeAll');
   return (
     <Section
       title={title}

@@ -41,7 +41,7 @@ export function ShareCard({ summary, ref }: { summary: Summary; ref: Ref<View> }
           <Text variant="caption" color="white">
             {linkTo(target)}
           </Text>
-          {type !== 'region' && mayBeFromSakenowa(summary) && (
+          {mayBeFromSakenowa(summary) && (
             <Text variant="caption" color="white">
               {t('catalogue.source.sakenowa')}
             </Text>
