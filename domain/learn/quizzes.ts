@@ -4,8 +4,8 @@ import type { Question, Topic } from './questions';
 export const QUIZ_TYPES = ['daily', 'general', 'topic', 'blind', 'mock', 'fun'] as const;
 export type QuizType = (typeof QUIZ_TYPES)[number];
 
-export interface Quiz {
-  type: QuizType;
+export interface Quiz<Type extends QuizType = QuizType> {
+  type: Type;
   premium: boolean;
   /** How many questions one attempt draws from those that the quiz takes. */
   length: number;
@@ -13,17 +13,14 @@ export interface Quiz {
   takes(question: Question): boolean;
 }
 
-const free = (type: QuizType, takes: Quiz['takes']): Quiz => ({
+const free = <Type extends QuizType>(type: Type, takes: Quiz['takes']): Quiz<Type> => ({
   type,
   takes,
   premium: false,
   length: 10,
 });
-const paid = (type: QuizType, takes: Quiz['takes']): Quiz => ({
-  ...free(type, takes),
-  premium: true,
-});
-const exam = (length: number, minutes: number, takes: Quiz['takes']): Quiz => ({
+const paid: typeof free = (type, takes) => ({ ...free(type, takes), premium: true });
+const exam = (length: number, minutes: number, takes: Quiz['takes']): Quiz<'mock'> => ({
   ...paid('mock', takes),
   length,
   timeLimitSec: minutes * 60,

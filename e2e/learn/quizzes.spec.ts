@@ -44,6 +44,10 @@ test('a wrong answer is explained, and is in Mistakes review the next day @check
   await phone.see('Not quite');
   await phone.see(missed.explanation);
   await phone.shot('learn-player-wrong');
+  await phone.tap('Flag this question');
+  await phone.see('Flag correction');
+  await phone.tap('Close');
+  await phone.see('Not quite');
   await phone.tap('Close');
   await phone.see('In progress');
 

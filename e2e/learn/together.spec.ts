@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { challengesOf, rooms } from '../../functions/src/learn/refs';
+import { MINUTE } from '../../domain/time';
+import { challengesOf, rooms, roomsOf } from '../../functions/src/learn/refs';
 import { expect, SUBSCRIBER, test } from '../support/phones';
 import { befriend, choose, playToSummary, playUnseen, rightAndWrong } from './playing';
 
@@ -50,6 +51,11 @@ test('a guest joins by code, and questions advance on both phones @check6 @learn
   await host.tap('Show the answer');
   await guest.see("Time's up");
   await host.see('Correct');
+
+  // A question asked a minute ago is out of time, and the phones have it marked by themselves.
+  const roomId = (await roomsOf(host.person.uid).get()).docs[0]?.id ?? '';
+  await host.person.call('openRound', { roomId, index: 2 }, Date.now() - MINUTE);
+  await host.see("Time's up");
   await host.tap('End room');
   await host.answer('End room');
   await guest.see('Final scores');

@@ -83,7 +83,7 @@ export function AttemptView({ started, header, onPlayAgain }: Props) {
           question={question}
           solution={mark}
           verdict={verdictOn(mark, mark.chosen)}
-          onLayout={() => scroll.current?.scrollToEnd()}
+          onLayout={({ nativeEvent }) => scroll.current?.scrollTo({ y: nativeEvent.layout.y })}
         />
       )}
     </Screen>

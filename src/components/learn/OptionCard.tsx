@@ -49,7 +49,7 @@ export function OptionCard({ text, state, onPress }: Props) {
           answer: text,
         });
   return (
-    <View accessible role="group" aria-label={spoken} style={style}>
+    <View accessible tabIndex={0} role="group" aria-label={spoken} style={style}>
       {content}
     </View>
   );

@@ -16,7 +16,7 @@ export function QuizPicker(sheet: Props) {
   const options = LISTED_QUIZ_IDS.map((id) => ({
     key: id,
     title: quizTitle(id, t),
-    subtitle: t('learn.questions', { count: QUIZZES[id].length }),
+    subtitle: `${t(`learn.types.${QUIZZES[id].type}`)} · ${t('learn.questions', { count: QUIZZES[id].length })}`,
     leading: <QuizArt id={id} size={40} />,
   }));
   return <OptionSheet {...sheet} title={t('learn.chooseQuiz')} options={options} />;
