@@ -117,16 +117,16 @@ test('a catalogue page sent to a friend opens from their inbox @friends', async 
 test('a list of 1,000 friends draws only what is in view, and is searched offline @friends', async ({
   newPhone,
 }) => {
-  const phone = await newPhone();
+  const [person, newcomer] = await Promise.all([newPerson('Popular'), newPerson('Zoë O’Neill')]);
   const names = Object.fromEntries(
     Array.from({ length: 999 }, (_, n) => [`friend${n}`, `Taster ${n + 1}`]),
   );
-  await friendListRef(phone.person.uid).set({
-    version: 1,
-    names: { ...names, zoe: 'Zoë O’Neill' },
-  });
+  await friendListRef(person.uid).set({ version: 1, names });
+  const phone = await newPhone({ person });
   await phone.tab('Friends');
   await phone.see('Taster 1');
+  await makeFriends(person, newcomer);
+  await expect(phone.control('Friends 1,000')).toBeVisible();
   await phone.text('Taster 1').hover();
   await expect(async () => {
     await phone.page.mouse.wheel(0, 100_000);

@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { formatCode } from '../../domain/codes';
+import { DEMO_PROJECT } from '../../domain/emulators';
 import { friendshipsOf } from '../../functions/src/friends/refs';
-import { expect, newPerson, ORIGIN } from '../support/phones';
+import { LOOPBACK, portsAt, TEST_OFFSET } from '../../scripts/stack/ports';
+import { expect, newPerson, ORIGIN, Phone } from '../support/phones';
 import { chooseName, createSignIn, passAgeGate } from '../support/signUp';
 import { findQr, test } from './camera';
 
@@ -117,7 +119,7 @@ test('by link: before sign-up, from a cold start, pasted and offline @friends', 
   await ben.tap('Add friend, Dee');
   await ben.see('Request sent');
 
-  await ben.fill('Friend code', `Hi! ${message.replace('\n', ' ')}. See you.`);
+  await ben.fill('Friend code', `Hi!\n${message}\nSee you there.`);
   await ben.see('You are already friends');
   await expect(ben.field('Friend code')).toHaveValue(formatCode(ana.person.friendCode));
   await ben.tap('Close');
@@ -171,4 +173,24 @@ test('by QR: one tap on each phone, from a real screenshot @friends', async ({
   await ana.shot('friends-scan-denied');
   await ana.tap('Type a code');
   await expect(ana.field('Friend code')).toBeVisible();
+});
+
+test('without the app, a link shows its code and names nobody @friends', async ({
+  page,
+  request,
+}) => {
+  const { friendCode, name } = await newPerson('Anastasia');
+  const link = `http://${LOOPBACK}:${portsAt(TEST_OFFSET).functions}/${DEMO_PROJECT}/us-central1/links/friend/${friendCode}`;
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.goto(`${link}/?fbclid=abc`);
+  await expect(page.getByText(formatCode(friendCode))).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Open in the app' })).toHaveAttribute(
+    'href',
+    `winebeerguide://friend/${friendCode}`,
+  );
+  expect(await page.content()).not.toContain(name);
+  await new Phone(page).shot('friends-landing');
+
+  const german = await request.get(link, { headers: { 'Accept-Language': 'de-AT,en;q=0.5' } });
+  expect(await german.text()).toContain('<html lang="de">');
 });

@@ -3,10 +3,10 @@ import { Icon, type IconName } from '../../platform/Icon';
 import { colors, radius } from '../../theme';
 
 /** Takes an avatar's place in a row that is not about a person. */
-export function IconDisc({ icon }: { icon: IconName }) {
+export function IconDisc({ icon, bright }: { icon: IconName; bright?: boolean }) {
   return (
-    <View style={styles.disc}>
-      <Icon name={icon} size={22} color={colors.onSelected} />
+    <View style={[styles.disc, bright && styles.bright]}>
+      <Icon name={icon} size={22} color={bright ? colors.white : colors.onSelected} />
     </View>
   );
 }
@@ -20,4 +20,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.selected,
   },
+  bright: { backgroundColor: colors.primary },
 });

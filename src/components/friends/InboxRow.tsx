@@ -39,7 +39,12 @@ export function InboxRow({ entry, onPerson, onOpen }: Props) {
   const row = {
     title,
     subtitle: body,
-    leading: kind === 'request' ? <Avatar name={title} /> : <IconDisc icon={ICONS[kind]} />,
+    leading:
+      kind === 'request' ? (
+        <Avatar name={title} />
+      ) : (
+        <IconDisc icon={ICONS[kind]} bright={!entry.opened} />
+      ),
   };
   const cross = (label: string) => (
     <IconButton

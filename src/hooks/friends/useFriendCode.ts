@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { Refusal, type Reason } from '../../../domain/calls/refusal';
+import { reasonOf, Refusal, type Reason } from '../../../domain/calls/refusal';
 import type { CodeOwner } from '../../../domain/friends/calls';
 import { call } from '../../api/call';
 import { useAccount } from '../../context/AccountContext';
@@ -9,7 +10,9 @@ import { useAction } from '../common/useAction';
 import { useFetched } from '../common/useFetched';
 import { useKeptCodes } from './useKeptCodes';
 
-const VERDICTS: Reason[] = ['friends.errors.ownCode', 'friends.errors.unknownCode'];
+/** Whether trying the same code again cannot help. */
+const isFinal = (reason: Reason) =>
+  reason === 'friends.errors.ownCode' || reason === 'friends.errors.unknownCode';
 
 /** Looks a code up. It is kept on the phone until the user has seen the answer. */
 export function useCodeOwner(code: string) {
@@ -23,10 +26,13 @@ export function useCodeOwner(code: string) {
   );
 
   const answered =
-    isOwn ||
-    owner.status === 'ready' ||
-    (owner.status === 'error' && VERDICTS.includes(owner.reason));
-  useEffect(() => void (answered ? forget : keep)(code), [answered, code, forget, keep]);
+    isOwn || owner.status === 'ready' || (owner.status === 'error' && isFinal(owner.reason));
+  // After sign-up, one link's card can lie under another's.
+  const inView = useIsFocused();
+  useEffect(() => {
+    if (!answered) keep(code);
+    else if (inView) forget(code);
+  }, [answered, code, forget, inView, keep]);
 
   return { owner, answered };
 }
@@ -47,7 +53,10 @@ export function useFriendRequest(code: string, owner: CodeOwner) {
   const request = useAction(
     async () => {
       keep(code);
-      const relation = await call('requestFriend', { code });
+      const relation = await call('requestFriend', { code }).catch((error: unknown) => {
+        if (isFinal(reasonOf(error))) forget(code);
+        throw error;
+      });
       forget(code);
       haptics.success();
       setStanding((current) => (current === standing ? relation : current));

@@ -23,11 +23,12 @@ footer{margin-top:32px;color:#aaa;font-size:14px}`;
 
 /** As in the app, English stands in for whatever is not translated. */
 async function stringsIn(language: Language): Promise<Strings> {
+  if (language === 'en') return english;
   // The bundler includes every file that this pattern matches.
-  const locale: { default: { landing?: Strings } } | undefined = await import(
+  const locale: { default: { landing?: Strings } } = await import(
     `../../../../src/i18n/locales/${language}.json`
-  ).catch(() => undefined);
-  return { ...english, ...locale?.default.landing };
+  );
+  return { ...english, ...locale.default.landing };
 }
 
 const element = (tag: string, text: string) => `<${tag}>${escapeHtml(text)}</${tag}>`;

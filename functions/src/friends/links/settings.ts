@@ -9,7 +9,7 @@ const fingerprint = z
   .toUpperCase()
   .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/);
 
-/** From `functions/.env`; docs/friends.md says where each value is found. */
+/** From `functions/.env`, which `functions/.env.example` describes. */
 export const linkSettingsSchema = z.object({
   APPLE_APP_ID: optional(z.string().regex(/^[A-Z0-9]{10}\.[\w.-]+$/)),
   ANDROID_PACKAGE: optional(z.string().regex(/^[\w.]+$/)),
