@@ -87,6 +87,10 @@ it("takes the operator's word over a source's, and the exact position over a tow
   expect(venues).toMatchObject([{ ...TRIER, phone: '0651 222222' }]);
 });
 
+it('makes one venue of a row repeated many times', () => {
+  expect(build(Array.from({ length: 200 }, () => row('a'))).catalogue.venues).toHaveLength(1);
+});
+
 describe('ids', () => {
   const own = row('own', { source: 'csv' });
 

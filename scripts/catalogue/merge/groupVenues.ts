@@ -1,5 +1,5 @@
 import { matchKey } from '../clean/text';
-import { unique, type NonEmpty } from '../collections';
+import { groupBy, unique, type NonEmpty } from '../collections';
 import { indexByPosition } from '../places/positionIndex';
 import type { PlacedRow } from '../rows';
 import {
@@ -43,14 +43,18 @@ export function groupVenues(rows: PlacedRow[]): NonEmpty<PlacedRow>[] {
     .sort((a, b) => vagueness(a) - vagueness(b) || byTrust(a, b));
   if (located.length < 2) return located.map((row) => [row]);
 
-  const nearest = indexByPosition(located, (row) => row.position!);
+  const spots = [
+    ...groupBy(located, (row) => [JSON.stringify([row.position, streetOf(row)])]).values(),
+  ];
+  const nearest = indexByPosition(spots, ([row]) => row.position!);
   const venues = new Map<PlacedRow, NonEmpty<PlacedRow>>();
-  for (const row of located) {
+  for (const spot of spots) {
+    const [row] = spot;
     const venue = nearest(row.position!, MOST_COMPARED, SAME_TOWN_KM)
-      .map((other) => venues.get(other))
+      .map(([other]) => venues.get(other))
       .find((known) => known && isAt(known[0], row));
-    venue?.push(row);
-    venues.set(row, venue ?? [row]);
+    venue?.push(...spot);
+    venues.set(row, venue ?? spot);
   }
   return unique(venues.values());
 }
