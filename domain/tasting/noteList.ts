@@ -1,3 +1,4 @@
+import type { Category } from '../catalogue/kinds';
 import { foldText } from '../text';
 import type { Note } from './notes';
 import type { Entry } from './sync/types';
@@ -9,38 +10,45 @@ export const newestFirst = (entries: Iterable<Entry<Note>>) =>
     .filter((entry): entry is NoteEntry => entry.body !== null)
     .sort((a, b) => b.body.createdAt - a.body.createdAt);
 
-/**
- * Finds the notes that hold every word typed. `nameOf` gives an aroma's or a category's name in
- * the user's language. A note's text is folded once, when first searched.
- */
-export function noteSearch(nameOf: { aroma(id: string): string; category(id: string): string }) {
-  const folded = new WeakMap<Note, string>();
+const comparable = (text: string) => foldText(text).replace(/'/g, '');
 
-  function textOf(note: Note): string {
-    let text = folded.get(note);
-    if (text === undefined) {
-      const { drinkName, producerName, vintage, category, values } = note;
-      const parts = [drinkName, producerName, vintage, category && nameOf.category(category)];
-      for (const answer of Object.values(values)) {
-        if (Array.isArray(answer)) parts.push(...answer.map(nameOf.aroma));
-        else if (typeof answer === 'string') parts.push(answer);
-      }
-      text = comparable(parts.join(' '));
-      folded.set(note, text);
-    }
-    return text;
-  }
-
-  return (notes: NoteEntry[], query: string): NoteEntry[] => {
-    const words = comparable(query)
-      .split(/[\s,、]+/)
-      .filter(Boolean);
-    if (words.length === 0) return notes;
-    return notes.filter(({ body }) => {
-      const text = textOf(body);
-      return words.every((word) => text.includes(word));
-    });
-  };
+/** In the user's language. */
+interface Names {
+  aroma(id: string): string;
+  category(category: Category): string;
 }
 
-const comparable = (text: string) => foldText(text).replace(/'/g, '');
+function searchableTexts(notes: NoteEntry[], nameOf: Names): string[] {
+  // Translating is slow, and thousands of notes share a few hundred names.
+  const names: Record<string, string> = Object.create(null);
+  return notes.map(({ body: { drinkName, producerName = '', vintage = '', category, values } }) => {
+    const parts = [drinkName, producerName, vintage];
+    if (category) parts.push((names[category] ??= nameOf.category(category)));
+    for (const answer of Object.values(values)) {
+      if (typeof answer === 'string') parts.push(answer);
+      else if (Array.isArray(answer))
+        answer.forEach((id) => parts.push((names[id] ??= nameOf.aroma(id))));
+    }
+    return comparable(parts.join(' '));
+  });
+}
+
+/** Finds the notes that hold every word typed. Nothing is prepared until the first search. */
+export function noteSearch(notes: NoteEntry[], nameOf: Names) {
+  let prepared: string[] | undefined;
+  return (query: string): NoteEntry[] => {
+    const [first, ...others] = comparable(query)
+      .split(/[\s,、]+/)
+      .filter(Boolean);
+    if (!first) return notes;
+    const texts = (prepared ??= searchableTexts(notes, nameOf));
+    const hasOthers = (text: string) => others.every((word) => text.includes(word));
+    const found: NoteEntry[] = [];
+    for (let at = 0; at < texts.length; at++) {
+      const text = texts[at]!;
+      if (text.indexOf(first) >= 0 && (others.length === 0 || hasOthers(text)))
+        found.push(notes[at]!);
+    }
+    return found;
+  };
+}

@@ -15,7 +15,7 @@ const notes = newestFirst([
     values: { comments: 'ビール 2019' },
   }),
 ]);
-const search = noteSearch({ aroma: () => 'Birne', category: () => 'Bier' });
+const search = noteSearch(notes, { aroma: () => 'Birne', category: () => 'Bier' });
 
 test.each([
   ['  ', 'ba'],
@@ -27,5 +27,5 @@ test.each([
   ['birne bier', ''],
   ['.*', ''],
 ])('%j finds %j', (query, ids) => {
-  expect(search(notes, query).map(({ id }) => id)).toEqual([...ids]);
+  expect(search(query).map(({ id }) => id)).toEqual([...ids]);
 });

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Category } from '../../../domain/catalogue/kinds';
@@ -62,13 +62,19 @@ export function useNoteGrid({ control, getValues }: UseFormReturn<NoteForm, unkn
     if (itsGrid && !itsGrid.loses) itsGrid.apply();
   }
 
+  const setAnswers = answers.onChange;
+  const setAnswer = useCallback(
+    (fieldId: string, answer: Answer | undefined) =>
+      setAnswers(withAnswer(getValues('values'), fieldId, answer)),
+    [getValues, setAnswers],
+  );
+
   return {
     ...grid,
     picked: picked.value,
     pick,
     chooseGrid,
     answers: answers.value,
-    setAnswer: (fieldId: string, answer: Answer | undefined) =>
-      answers.onChange(withAnswer(getValues('values'), fieldId, answer)),
+    setAnswer,
   };
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { withSuggestion } from '../../../domain/tasting/voice/suggestAnswers';
 import { Button, FormField, Loaded, Notice, Screen, Section } from '../../components/common';
-import { AnswerFields } from '../../components/tasting/AnswerFields';
+import { AnswerField } from '../../components/tasting/AnswerField';
 import { ClosedNote } from '../../components/tasting/ClosedNote';
 import { DrinkField } from '../../components/tasting/DrinkField';
 import { GlassCard } from '../../components/tasting/GlassCard';
@@ -74,12 +74,15 @@ function Editor({ subject }: { subject: NoteSubject }) {
           }
         />
       )}
-      <AnswerFields
-        fields={grid.fields}
-        answers={grid.answers}
-        category={grid.category ?? grid.picked?.category}
-        onAnswer={grid.setAnswer}
-      />
+      {grid.fields.map((field) => (
+        <AnswerField
+          key={field.id}
+          field={field}
+          answer={grid.answers[field.id]}
+          category={grid.category ?? grid.picked?.category}
+          onAnswer={grid.setAnswer}
+        />
+      ))}
     </>
   );
 

@@ -34,8 +34,8 @@ export function TasteScreen() {
   const [tab, setTab] = useState<'notes' | 'flights'>('notes');
   const [query, setQuery] = useState('');
   const wanted = useDeferredValue(query);
-  const search = useMemo(() => noteSearch(words), [words]);
-  const found = useMemo(() => search(notes ?? [], wanted), [notes, search, wanted]);
+  const search = useMemo(() => noteSearch(notes ?? [], words), [notes, words]);
+  const found = useMemo(() => search(wanted), [search, wanted]);
   const hasNotes = Boolean(notes?.length);
 
   const openNote = useCallback((noteId: string) => navigate('NoteEditor', { noteId }), [navigate]);

@@ -51,4 +51,7 @@ test('voice needs the subscription, the consent and the toggle', async () => {
     { fieldId: 'acidity', value: 4 },
     { fieldId: 'comments', value: speech.transcript },
   ]);
+  expect(
+    await ana.call('suggestFromSpeech', { ...speech, language: 'de', transcript: 'Mango' }),
+  ).toContainEqual({ fieldId: 'aromas', value: ['mango'] });
 });
