@@ -7,11 +7,14 @@ export interface Fix extends LatLng {
 /** `blocked` and `off` can only be changed in the phone's settings. */
 export type PositionFailure = 'denied' | 'blocked' | 'off' | 'timeout';
 
-export type Reading = { state: 'found'; fix: Fix } | { state: PositionFailure };
+/** A `provisional` fix is a rough one, given while GPS may still better it. */
+export type Reading = { state: 'found'; fix: Fix; provisional?: boolean } | { state: PositionFailure };
 export type Position = Reading | { state: 'unasked' | 'locating' };
 
 /** Both systems blur an approximate position by a kilometre or more. */
 const PRECISE_METRES = 500;
+/** How far out a fix from the phone masts can be. */
+const ROUGH_KM = 5;
 /** A smaller move is noise, and must not reorder the list or move the map. */
 const STANDING_STILL_KM = 0.05;
 
@@ -36,8 +39,9 @@ export function updatedPosition(before: Position, news: Position): Position {
     return refused && news.state === 'unasked' ? before : news;
   }
   if (news.state === 'locating' || news.state === 'timeout') return before;
+  if (news.state !== 'found') return news;
+  if (news.provisional && !before.fix.approximate && distanceKm(before.fix, news.fix) < ROUGH_KM) return before;
   const unmoved =
-    news.state === 'found' &&
     news.fix.approximate === before.fix.approximate &&
     distanceKm(before.fix, news.fix) < STANDING_STILL_KM;
   return unmoved ? before : news;

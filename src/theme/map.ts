@@ -6,6 +6,7 @@ export const mapColors = {
   road: '#3a3a3a',
   highway: '#4d4d4d',
   border: '#555555',
+  grid: 'rgba(255, 255, 255, 0.04)',
   label: '#aaaaaa',
   labelHalo: '#1a1a1a',
   ring: '#bb87d0',

@@ -1,9 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { CatalogueTables } from '../../../domain/catalogue/tables';
 import { isOneSpot, type Pin } from '../../../domain/near_me/clusterPlaces';
 import type { Nearby } from '../../../domain/near_me/findNearby';
 import type { LatLng } from '../../../domain/near_me/geo';
+import { summaryOfPlace } from '../../../domain/near_me/openPlaces';
 import type { Place } from '../../../domain/near_me/placeStrips';
 import { cameraInto, hasLeftCircle } from '../../../domain/near_me/viewport';
 import { useMapCamera } from '../../hooks/near_me/useMapCamera';
@@ -20,6 +22,7 @@ import { PlaceList } from './PlaceList';
 import { PlaceRow } from './PlaceRow';
 
 interface Props extends Pick<MapCanvasProps, 'size' | 'townsIn' | 'onLoad'> {
+  tables: CatalogueTables;
   origin: Origin;
   km: number;
   nearby: Nearby;
@@ -67,7 +70,7 @@ export function NearbyMap(props: Props) {
       lat,
       lng,
       layer: isSelected ? LAYERS.selected : LAYERS.pin,
-      label: place ? describe(place).venue.name : t('nearMe.count', { count }),
+      label: place ? summaryOfPlace(props.tables, place).name : t('nearMe.count', { count }),
       picture: place ? (
         <PlacePin kind={place.kind} selected={isSelected} unsure={open === 0} />
       ) : (
@@ -105,7 +108,7 @@ export function NearbyMap(props: Props) {
           label={t('nearMe.map.recentre')}
           onPress={() => {
             props.onRecentre();
-            camera.fitCircle();
+            camera.fitCircle(origin.home);
           }}
           style={[styles.floating, styles.recentre]}
         />

@@ -72,7 +72,7 @@ export function NearbyResults(props: Props) {
 
   if (!map.shown && !empty) {
     // Another search starts at the top of the list.
-    const search = JSON.stringify([origin.region?.id, origin.moved, km, filters]);
+    const search = JSON.stringify([origin.region?.id, origin.centre === origin.home, km, filters]);
     return <PlaceList key={search} header={caption} {...{ nearby, describe, onOpen }} />;
   }
   return (
@@ -82,7 +82,7 @@ export function NearbyResults(props: Props) {
         <View testID="nearby-map" style={styles.map} onLayout={onLayout}>
           {size && (
             <NearbyMap
-              {...{ size, townsIn, origin, km, nearby, describe, empty }}
+              {...{ size, townsIn, tables, origin, km, nearby, describe, empty }}
               {...{ onOpen, onSearchAround, onRecentre }}
               onLoad={map.onLoad}
             />

@@ -11,7 +11,7 @@ export function OriginButton({ origin, onPress }: { origin: Origin; onPress(): v
   const { t } = useTranslation();
   const labelsOf = useRecordLabels();
   const home = origin.region ? labelsOf(origin.region).name : t('nearMe.title');
-  const place = origin.moved ? t('nearMe.mapArea') : home;
+  const place = origin.centre === origin.home ? home : t('nearMe.mapArea');
   return (
     <Touchable label={t('nearMe.changePlace', { place })} onPress={onPress} style={styles.button}>
       <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>

@@ -41,5 +41,5 @@ export function PositionPrompt({ state, onAsk, onOpenSettings }: Props) {
 }
 
 const styles = StyleSheet.create({
-  prompt: { gap: space.xxl, padding: space.xl, paddingBottom: space.md },
+  prompt: { gap: space.xxl, padding: space.xl, paddingBottom: space.xs },
 });

@@ -55,4 +55,4 @@ export function RegionPicker({ tables, lastId, children, onPick, onFindMe }: Pro
   );
 }
 
-const styles = StyleSheet.create({ field: { marginHorizontal: space.xl, marginBottom: space.sm } });
+const styles = StyleSheet.create({ field: { marginHorizontal: space.xl, marginVertical: space.sm } });

@@ -11,7 +11,7 @@ import { colors, radius } from '../../theme';
 import { Text } from '../common';
 import { PlacePin } from './Pins';
 
-const SURROUNDINGS_KM = 2;
+const SURROUNDINGS_KM = 3;
 
 interface Props {
   venue: Pick<VenuePlace, 'lat' | 'lng' | 'approximate'>;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { Summary } from '../../../domain/catalogue/tables';
 import type { LatLng } from '../../../domain/near_me/geo';
@@ -9,11 +10,11 @@ import { usePosition } from './usePosition';
 export interface Origin {
   /** The middle of the search. */
   centre: LatLng;
+  /** The user or the region's middle. It is the centre, unless another area was searched. */
+  home: LatLng;
   /** The user, unless they are planning in a region. Distances are measured from here. */
   fix?: Fix;
   region?: Summary;
-  /** The centre was moved away from the user or region, on the map. */
-  moved: boolean;
 }
 
 /** Where Near me looks from: the user, a region, or an area of the map. */
@@ -26,12 +27,12 @@ export function useOrigin(firstRegionId: string | undefined) {
     [regionId, tables],
   );
   const followsUser = tables ? !picked : !regionId;
-  const { position, ask, refresh, openSettings } = usePosition(followsUser);
+  const { position, ask, refresh, openSettings } = usePosition(useIsFocused() && followsUser);
   const fix = followsUser && position.state === 'found' ? position.fix : undefined;
 
   const origin = useMemo((): Origin | undefined => {
     const home = picked?.centre ?? fix;
-    return home && { centre: area ?? home, fix, region: picked?.region, moved: Boolean(area) };
+    return home && { centre: area ?? home, home, fix, region: picked?.region };
   }, [area, fix, picked]);
 
   function pickRegion(id: string | undefined) {

@@ -1,13 +1,14 @@
 import { useCallback, useEffect, useReducer, useRef } from 'react';
 import { AppState } from 'react-native';
 import { updatedPosition } from '../../../domain/near_me/position';
+import { MINUTE } from '../../../domain/time';
 import { reportError } from '../../platform/crashReports';
 import { findPosition } from '../../platform/position/findPosition';
 import { locator } from '../../platform/position/locator';
 
 /**
  * The phone's position, held in memory only. While `wanted`, it is read without any prompt, and
- * again whenever the app returns to the front, as it does from Settings.
+ * again each minute and whenever the app returns to the front, as it does from Settings.
  */
 export function usePosition(wanted: boolean) {
   const [position, report] = useReducer(updatedPosition, { state: 'locating' });
@@ -33,6 +34,13 @@ export function usePosition(wanted: boolean) {
     );
     return () => listener.remove();
   }, [find, wanted]);
+
+  const following = wanted && position.state === 'found';
+  useEffect(() => {
+    if (!following) return;
+    const timer = setInterval(() => AppState.currentState !== 'background' && find(false), MINUTE);
+    return () => clearInterval(timer);
+  }, [find, following]);
 
   return {
     position,

@@ -6,7 +6,7 @@ import { nearestCopy, wrapLongitude } from '../../../domain/near_me/geo';
 import { MAX_ZOOM, MIN_ZOOM, type Camera } from '../../../domain/near_me/viewport';
 import { TOUCH_TARGET } from '../../theme';
 import { mapColors } from '../../theme/map';
-import { outlinesFor } from './outlines.web';
+import { Grid, outlinesFor } from './outlines.web';
 import { townMarkers } from './townMarkers.web';
 import type { MapCanvasProps, MapMarker } from './types';
 
@@ -17,6 +17,7 @@ const optionsFor = (moves: boolean): L.MapOptions => ({
   maxZoom: MAX_ZOOM,
   zoomSnap: 0,
   zoomAnimation: false,
+  fadeAnimation: false,
   zoomControl: false,
   attributionControl: false,
   trackResize: false,
@@ -51,6 +52,7 @@ export function MapCanvas(props: MapCanvasProps) {
 
   useEffect(() => {
     const made = L.map(container.current!, optionsFor(!still)).addLayer(land);
+    made.addLayer(new Grid({ tileSize: 64, pane: 'overlayPane' }));
     made.on('click', () => pressed());
     made.on('moveend', () => moved({ ...made.getCenter(), zoom: made.getZoom() }));
     setMap(made);

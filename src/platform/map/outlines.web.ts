@@ -64,3 +64,12 @@ export async function outlinesFor(map: L.Map): Promise<L.Polygon[]> {
     return [L.polygon(moved, LAND)];
   });
 }
+
+/** Faint lines, so that a map with no coast in sight is still seen to move. */
+export class Grid extends L.GridLayer {
+  protected override createTile() {
+    const tile = document.createElement('div');
+    tile.style.boxShadow = `inset 1px 1px ${mapColors.grid}`;
+    return tile;
+  }
+}

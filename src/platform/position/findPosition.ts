@@ -25,15 +25,14 @@ async function readBest(report: (reading: Reading) => void): Promise<void> {
   const isPrecise = (reading: Reading) => reading.state === 'found' && !reading.fix.approximate;
 
   const first = await Promise.race(readings);
-  if (first.state === 'found') report(first);
-  if (isPrecise(first)) return;
+  if (isPrecise(first)) return report(first);
+  if (first.state === 'found') report({ ...first, provisional: true });
   const all = await Promise.all(readings);
-  const better = all.find(first.state === 'found' ? isPrecise : ({ state }) => state === 'found');
-  if (better || first.state !== 'found') report(better ?? first);
+  report(all.find(isPrecise) ?? all.find(({ state }) => state === 'found') ?? first);
 }
 
 /**
- * Reports each step, and a precise fix if one follows a rough one.
+ * Reports each step. The last report is the outcome.
  * @param mayAsk Whether the system's prompt may be shown.
  */
 export async function findPosition(mayAsk: boolean, report: (position: Position) => void) {
