@@ -8,7 +8,8 @@ export interface Fix extends LatLng {
 export type PositionFailure = 'denied' | 'blocked' | 'off' | 'timeout';
 
 /** A `provisional` fix is a rough one, given while GPS may still better it. */
-export type Reading = { state: 'found'; fix: Fix; provisional?: boolean } | { state: PositionFailure };
+export type Reading =
+  { state: 'found'; fix: Fix; provisional?: boolean } | { state: PositionFailure };
 export type Position = Reading | { state: 'unasked' | 'locating' };
 
 /** Both systems blur an approximate position by a kilometre or more. */
@@ -40,7 +41,8 @@ export function updatedPosition(before: Position, news: Position): Position {
   }
   if (news.state === 'locating' || news.state === 'timeout') return before;
   if (news.state !== 'found') return news;
-  if (news.provisional && !before.fix.approximate && distanceKm(before.fix, news.fix) < ROUGH_KM) return before;
+  if (news.provisional && !before.fix.approximate && distanceKm(before.fix, news.fix) < ROUGH_KM)
+    return before;
   const unmoved =
     news.fix.approximate === before.fix.approximate &&
     distanceKm(before.fix, news.fix) < STANDING_STILL_KM;

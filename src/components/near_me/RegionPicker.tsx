@@ -55,4 +55,6 @@ export function RegionPicker({ tables, lastId, children, onPick, onFindMe }: Pro
   );
 }
 
-const styles = StyleSheet.create({ field: { marginHorizontal: space.xl, marginVertical: space.sm } });
+const styles = StyleSheet.create({
+  field: { marginHorizontal: space.xl, marginVertical: space.sm },
+});

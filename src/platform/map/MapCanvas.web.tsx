@@ -1,6 +1,6 @@
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type MouseEvent } from 'react';
 import { createPortal } from 'react-dom';
 import { nearestCopy, wrapLongitude } from '../../../domain/near_me/geo';
 import { MAX_ZOOM, MIN_ZOOM, type Camera } from '../../../domain/near_me/viewport';
@@ -111,13 +111,18 @@ function PictureMarker(props: MapMarker & { map: L.Map }) {
   useEffect(() => {
     const icon = L.divIcon({ html, className: '', iconSize: [TOUCH_TARGET, TOUCH_TARGET] });
     const options = { icon, interactive, keyboard: false, zIndexOffset: layer * 1000 };
-    L.DomEvent.disableClickPropagation(html);
     return show(map, L.marker([lat, lng], options));
   }, [html, interactive, lat, layer, lng, map]);
 
+  function press(event: MouseEvent) {
+    // Or the map would take it for a tap on the ground.
+    event.stopPropagation();
+    onPress?.();
+  }
+
   return createPortal(
     onPress ? (
-      <button aria-label={label} onClick={onPress} style={BARE_BUTTON}>
+      <button aria-label={label} onClick={press} style={BARE_BUTTON}>
         {picture}
       </button>
     ) : (
@@ -130,4 +135,10 @@ function PictureMarker(props: MapMarker & { map: L.Map }) {
 }
 
 const CENTRED = { display: 'grid', placeContent: 'center', height: TOUCH_TARGET };
-const BARE_BUTTON = { display: 'block', padding: 0, border: 0, background: 'none', cursor: 'pointer' };
+const BARE_BUTTON = {
+  display: 'block',
+  padding: 0,
+  border: 0,
+  background: 'none',
+  cursor: 'pointer',
+};
