@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Hours } from '../../domain/near_me/hours';
 import { readRecord } from '../../functions/src/catalogue/saveRecord';
+import { db } from '../../functions/src/shared/firebase';
 import { expect, MODERATOR, newPerson, test } from '../support/phones';
 import { caseAbout, DOOR, newMeadery, openFromProfile, pickRecord, rule, uniquely } from './cases';
 
@@ -15,10 +16,16 @@ const HOURS: Hours = {
   publicHolidays: 'vary',
 };
 
-test('a producer is claimed, approved and given new hours, which Near me shows on another phone @curation', async ({ newPhone }) => {
+test('a producer is claimed, approved and given new hours, which Near me shows on another phone @curation', async ({
+  newPhone,
+}) => {
   const [maker, moderator] = await Promise.all([
     newPhone({ name: 'Maker' }),
-    newPhone({ grants: MODERATOR, permissions: ['geolocation'], geolocation: { latitude: DOOR.lat, longitude: DOOR.lng } }),
+    newPhone({
+      grants: MODERATOR,
+      permissions: ['geolocation'],
+      geolocation: { latitude: DOOR.lat, longitude: DOOR.lng },
+    }),
   ]);
   const venueName = uniquely('Honey Shed');
   const { name, venueId } = await newMeadery(moderator.person, { name: venueName, hours: HOURS });
@@ -86,15 +93,27 @@ test('a producer is claimed, approved and given new hours, which Near me shows o
   });
 });
 
-test('a team adds a member, who edits its profile, drinks and venues until removed @curation', async ({ newPhone }) => {
+test('a team adds a member, who edits its profile, drinks and venues until removed @curation', async ({
+  newPhone,
+}) => {
   const [owner, colleague, moderator] = await Promise.all([
     newPhone({ name: 'Maker' }),
-    newPhone({ name: 'Colleague', permissions: ['geolocation'], geolocation: { latitude: -40.05, longitude: 144.06 } }),
+    newPhone({
+      name: 'Colleague',
+      permissions: ['geolocation'],
+      geolocation: { latitude: -40.05, longitude: 144.06 },
+    }),
     newPerson('Moderator', MODERATOR),
   ]);
   const { producerId } = await newMeadery(moderator, {});
   const id = randomUUID();
-  await owner.person.call('claimProducer', { id, producerId, role: 'Owner', contact: 'By post', evidence: 'Licence 7' });
+  await owner.person.call('claimProducer', {
+    id,
+    producerId,
+    role: 'Owner',
+    contact: 'By post',
+    evidence: 'Licence 7',
+  });
   await moderator.call('decideClaim', { id, verdict: 'approved' });
 
   await openFromProfile(owner, 'Producer console');
@@ -119,11 +138,21 @@ test('a team adds a member, who edits its profile, drinks and venues until remov
   await colleague.tap('Mead');
   await colleague.tap('Save');
   await colleague.tap(/^Leatherwood/);
+  const [drink] = (await db.collection('drinks').where('producerId', '==', producerId).get()).docs;
+  await owner.openLink(`/drink/${drink?.id}`);
+  await owner.tap('Write a note');
+  await owner.fill(/^Score/, '91');
+  await owner.tap('Save');
+  await owner.see('Note saved');
+
   await colleague.tap(/^No longer made/);
   await colleague.shot('curation-drink-form');
   await colleague.tap('Save');
   await expect(colleague.control(/^Leatherwood.*No longer made$/)).toBeVisible();
   await colleague.shot('curation-console-drinks');
+  await owner.see('This is no longer listed in the catalogue.');
+  await owner.see('91');
+  await owner.tap('Back');
 
   await colleague.tap('Venues');
   await colleague.tap('Add a venue');

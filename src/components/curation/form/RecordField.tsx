@@ -7,7 +7,7 @@ import type { FieldName } from '../../../../domain/curation/fields';
 import { useFieldText } from '../../../hooks/curation/useFieldText';
 import type { RecordControl } from '../../../hooks/curation/useRecordForm';
 import { RecordPicker } from '../../catalogue/RecordPicker';
-import { Chip, FormField, SelectField, ToggleRow } from '../../common';
+import { Chip, FormField, SelectField, Text, ToggleRow } from '../../common';
 import { ChipsField, toggled } from './ChipsField';
 import { HoursFields } from './HoursFields';
 import { PositionField } from './PositionField';
@@ -92,6 +92,13 @@ function PickedRecord({ type, control, name }: Props<'producerId' | 'regionId'>)
         title={label(name)}
         onClose={() => setPicking(false)}
         onPick={({ id }) => field.onChange(id)}
+        footer={
+          name === 'producerId' && (
+            <Text variant="secondary" centered>
+              {t('curation.suggest.producerFirst')}
+            </Text>
+          )
+        }
       />
     </>
   );
