@@ -1,15 +1,13 @@
-import type { Query } from 'firebase-admin/firestore';
 import type { curationCalls } from '../../../domain/curation/calls';
 import { deleteMatches } from '../shared/deleteMatches';
 import type { Feature } from '../shared/feature';
+import { readAll } from '../shared/readAll';
 import { readFlaggedQuestion, readReportedPerson } from './caseDetails';
 import { decideClaim, decideReport, decideSuggestion, finishWithdrawals } from './moderate';
 import { claimsBy, seatsOf, suggestionsBy } from './refs';
 import { saveListing } from './saveListing';
 import { claimProducer, flagQuestion, flagRecord, suggestRecord } from './submit';
 import { addTeammate, listTeam, removeTeammate } from './team';
-
-const readAll = async <T>(query: Query<T>) => (await query.get()).docs.map((doc) => doc.data());
 
 export const curation: Feature<typeof curationCalls> = {
   handlers: {
