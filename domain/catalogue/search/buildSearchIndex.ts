@@ -91,7 +91,7 @@ export function buildSearchIndex(ordered: Catalogue): PackFiles {
     for (const { type } of records) writer.addType(doc, type);
     if (entry.retired) return writer.addRetired(doc);
     writer.addRecord(doc, entry);
-    for (const relative of relativesOf(entry)) writer.addRelative(doc, relative);
+    for (const relative of relativesOf(entry)) writer.addRelative(doc, entry.type, relative);
   });
   addVocabulary(writer, new Set(entries.map(({ country }) => country)));
 

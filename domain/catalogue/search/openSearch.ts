@@ -41,7 +41,10 @@ function createSearch(tables: CatalogueTables) {
   /** The regions that the query names come first, and a country before what lies in it. */
   function regionMatches(words: Word[], matches: Match[], { regionId }: Filters): Match[] {
     const within = index.regionKeyOf(regionId) ?? '';
-    const keys = isAllUnderstood(words) ? words.flatMap((word) => word.keys) : [];
+    // Among other words, the town of Napa also stands for Napa Valley.
+    const keysNamedBy = ({ keys, hintedKeys }: Word) =>
+      keys.length > 0 || words.length === 1 ? keys : hintedKeys;
+    const keys = isAllUnderstood(words) ? words.flatMap(keysNamedBy) : [];
     const docs = keys
       .filter((key) => isRegionKey(key) && key.startsWith(within))
       .map(regionOfKey)

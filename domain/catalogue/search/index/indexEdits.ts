@@ -39,7 +39,10 @@ export function indexEdits(
 
   function lend(entry: Entry | undefined, relatives: Ref[]) {
     if (!entry) return;
-    for (const doc of relatives.map(docOf)) if (doc !== undefined) writer.addRelative(doc, entry);
+    for (const relative of relatives) {
+      const doc = docOf(relative);
+      if (doc !== undefined) writer.addRelative(doc, relative.type, entry);
+    }
   }
 
   function relate(entry: Entry) {

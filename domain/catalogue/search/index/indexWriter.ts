@@ -2,7 +2,7 @@ import type { RecordType } from '../../kinds';
 import type { AnyRecord } from '../../packs/catalogues';
 import type { Summary } from '../../tables';
 import { isSmallWord, lengthsOf } from '../language/smallWords';
-import { grapePhrases, regionPhrases, stylePhrases } from '../language/synonyms';
+import { grapePhrases, regionPhrases, stylePhrases, townPhrases } from '../language/synonyms';
 import { isUnspaced, pairsOf, phrasesOf, spellingsOf } from '../language/words';
 import { recentValues } from '../remember';
 import { FIELD, isCountry, KEY, KEY_SEPARATOR, type RegionKeyOf, type Shards } from './layout';
@@ -49,6 +49,7 @@ export function createIndexWriter(regionKeyOf: RegionKeyOf) {
   const sets = new Map<string, number[]>();
   const phrases = new Map<string, string[]>();
   const knownSpellings = recentValues<string[][]>();
+  const knownTowns = recentValues<string[]>();
   const knownPhrases = recentValues<string[]>();
 
   const spellingsOfEntry = (entry: Entry) =>
@@ -77,6 +78,12 @@ export function createIndexWriter(regionKeyOf: RegionKeyOf) {
     addToSet(doc, KEY.coreLength(core));
   }
 
+  function addTown(doc: number, { town }: Entry) {
+    if (!town) return;
+    for (const phrase of knownTowns(town, () => townPhrases(town)))
+      addTerm(doc, phrase, FIELD.town);
+  }
+
   function addGrapesAndStyle(doc: number, { grapes = [], style, categories }: Entry) {
     const add = (key: string, names: () => string[]) => {
       if (!sets.has(key)) addPhrases(key, names());
@@ -100,7 +107,7 @@ export function createIndexWriter(regionKeyOf: RegionKeyOf) {
   /** What a record says of itself. */
   function addRecord(doc: number, entry: Entry) {
     for (const name of spellingsOfEntry(entry)) addName(doc, name);
-    for (const town of entry.town ? phrasesFor(entry.town) : []) addTerm(doc, town, FIELD.town);
+    addTown(doc, entry);
     for (const category of entry.categories) addToSet(doc, KEY.category(category));
     if (entry.kind) addToSet(doc, KEY.kind(entry.kind));
     addToSet(doc, regionKeyOf(entry.regionId) ?? KEY.country(entry.country));
@@ -109,7 +116,8 @@ export function createIndexWriter(regionKeyOf: RegionKeyOf) {
   }
 
   /** Lets a producer lead to its drinks and venues, and a drink to where it is made. */
-  function addRelative(doc: number, relative: Entry) {
+  function addRelative(doc: number, type: RecordType, relative: Entry) {
+    if (type === 'drink') addTown(doc, relative);
     for (const name of spellingsOfEntry(relative)) {
       for (const term of name.flatMap(termsOf)) addTerm(doc, term, FIELD.related);
     }

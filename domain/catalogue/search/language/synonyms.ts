@@ -1,6 +1,7 @@
 import grapes from '../../../../content/catalogue/grapes.json';
 import styles from '../../../../content/catalogue/styles.json';
 import translations from '../../../../content/search/terms.json';
+import towns from '../../../../content/search/towns.json';
 import type { Category } from '../../kinds';
 import { once } from '../remember';
 import { isSmallWord } from './smallWords';
@@ -27,6 +28,7 @@ const groupsOf = (list: Named[]) =>
   );
 const grapeGroups = groupsOf(grapes);
 const styleGroups = groupsOf(styles);
+const townGroups = once(() => towns.map((names) => ({ phrases: names.flatMap(phrasesOf) })));
 
 /** Stored as if more words followed, a phrase suggests its records and ranks below a full one. */
 export const asHint = (phrase: string) => phrase + PHRASE_JOINER;
@@ -45,6 +47,8 @@ function sameAs(name: string, groups: { phrases: string[] }[]) {
   const own = phrasesOf(name);
   return own.concat(groups.find(({ phrases }) => phrases.includes(own[0]!))?.phrases ?? []);
 }
+
+export const townPhrases = (town: string) => sameAs(town, townGroups());
 
 export const grapePhrases = (grape: string) =>
   sameAs(grape, grapeGroups()).concat(endingsOf(grape).map(asHint));

@@ -1,8 +1,8 @@
 import type { SearchIndex } from '../index/openIndex';
-import { exactly, type TermTable } from '../index/termTable';
+import { exactly } from '../index/termTable';
 import { isUnspaced, PHRASE_JOINER, phraseOf, unique } from '../language/words';
-import { recentValues } from '../remember';
-import { beginsTown, readPhrases, type Meaning } from './readPhrases';
+import { AFTER_ALPHABETS, createNeighbours } from './neighbours';
+import { readPhrases, type Meaning } from './readPhrases';
 import type { Word } from './readQuery';
 
 /** A shorter word has so many neighbours that most are beside the point. */
@@ -12,30 +12,6 @@ const LONGEST_CORRECTED = 40;
 const SHORTEST_GUESSED = 4;
 const MAX_WORDS_BEFORE = 2;
 const MAX_REREADINGS = 8;
-const KEPT_WORDS = 48;
-const AFTER_ASCII = '\x7f';
-const AFTER_ALPHABETS = '\u3000';
-
-/** What is one slip away from `word` and, after `stem`, begins a term of the table. */
-function neighboursIn(table: TermTable, stem: string, word: string): string[] {
-  const found: string[] = [];
-  const consider = (other: string) => {
-    if (other !== word && table.has(stem + other)) found.push(other);
-  };
-  const limit = word < AFTER_ASCII ? AFTER_ASCII : AFTER_ALPHABETS;
-  for (let at = 0; at < word.length && table.has(stem + word.slice(0, at)); at++) {
-    const before = word.slice(0, at);
-    const from = word.slice(at);
-    const after = word.slice(at + 1);
-    consider(before + after);
-    if (after) consider(before + after[0] + word[at] + after.slice(1));
-    table.lettersAfter(stem + before, limit).forEach((letter) => {
-      consider(before + letter + after);
-      consider(before + letter + from);
-    });
-  }
-  return found;
-}
 
 const MEANINGS = ['keys', 'towns', 'hintedKeys', 'hintedTowns'] as const;
 const WAYS = [...MEANINGS, 'begun', 'pieces'] as const;
@@ -56,41 +32,35 @@ function addSpellings(word: Word, whole: string[], begun: string[]) {
 const addPieces = (word: Word, pieces: string[]) => (word.pieces = [...word.pieces, pieces]);
 
 export function createCorrector(index: SearchIndex) {
-  const { words: terms, phrases } = index;
-  const known = recentValues<string[]>(KEPT_WORDS);
+  const terms = index.words;
+  const neighboursOf = createNeighbours(index);
   const isTerm = (text: string) => terms.has(exactly(text));
-  const neighbours = (stem: string, word: string) =>
-    known(stem + word, () =>
-      unique(neighboursIn(phrases, stem, word).concat(neighboursIn(terms, stem, word))),
-    );
 
-  function correctInNames(word: Word, unfinished: boolean, asTown: boolean) {
-    const others = neighbours('', word.text);
+  function correctInNames(word: Word, unfinished: boolean) {
+    const near = neighboursOf('', word.text);
     const shortened = word.text.slice(0, -1);
-    const begun = others.filter((other) => other === shortened || !other.startsWith(shortened));
-    const whole = others.filter(isTerm);
-    addSpellings(word, whole, unfinished ? begun : []);
-    if (asTown)
-      word.hintedTowns = merge(
-        word.hintedTowns,
-        whole.map(exactly).filter((term) => beginsTown(index, term)),
-      );
+    const addsMore = (other: string) => other === shortened || !other.startsWith(shortened);
+    addSpellings(word, near.terms, unfinished ? near.inWords.filter(addsMore) : []);
   }
 
   /** Reads the query again with each neighbour that makes a phrase, or goes on with one. */
   function correctInPhrases(words: Word[], at: number, unfinished: boolean) {
     const texts = words.map(({ text }) => text);
+    const word = words[at]!;
+    const next = texts[at + 1];
+    word.hintedTowns = merge(word.hintedTowns, neighboursOf('', word.text).towns().map(exactly));
+
     const others: string[] = [];
     for (let start = Math.max(0, at - MAX_WORDS_BEFORE); start <= at; start++) {
       const stem = start < at ? phraseOf(texts.slice(start, at)) + PHRASE_JOINER : '';
-      const fits = (phrase: string) =>
-        phrases.has(exactly(phrase)) ||
-        phrases.has(phrase + PHRASE_JOINER) ||
-        (phrase.includes(PHRASE_JOINER) && isTerm(phrase)) ||
-        (at + 1 < texts.length && terms.has(phrase + PHRASE_JOINER + texts[at + 1]));
-      const all = neighbours(stem, texts[at]!);
-      others.push(...all.filter((other) => fits(stem + other)));
-      if (unfinished) others.push(...all.filter((other) => phrases.has(stem + other)));
+      const near = neighboursOf(stem, word.text);
+      const goesOn = (other: string) => terms.has(stem + other + PHRASE_JOINER + next);
+      others.push(
+        ...near.phraseWords(),
+        ...near.towns().filter((other) => (stem + other).includes(PHRASE_JOINER)),
+        ...(next ? near.townOpeners().filter(goesOn) : []),
+        ...(unfinished ? near.inPhrases() : []),
+      );
     }
     for (const other of unique(others).slice(0, MAX_REREADINGS)) {
       texts[at] = other;

@@ -1,8 +1,9 @@
 import { RECORD_TYPES } from '../../kinds';
 import { countDocs, without, type Selection } from '../index/docSets';
+import { isRegionKey } from '../index/layout';
 import type { SearchIndex } from '../index/openIndex';
 import { lengthOf } from '../index/termTable';
-import { isTradeWord } from '../language/smallWords';
+import { isTradeWord, leadsToPlace } from '../language/smallWords';
 import { createCorrector, LONG_WORD } from './corrections';
 import { match, type Match, type WordMatch } from './match';
 import { isUnderstood } from './readPhrases';
@@ -13,6 +14,26 @@ const ENOUGH = 20;
 const SHORTEST_DOUBTED = 3;
 /** A word whose lists are longer than this is too common to be a slip itself. */
 const COMMON_WORD = 500;
+
+/**
+ * A last resort. "Domaine Leflaive" may be listed as "Leflaive", and "distillery tours in Ireland"
+ * says enough, a thing and a place, without its "tours".
+ */
+function withoutSpareWords(words: Word[]): Word[] | undefined {
+  const isThing = ({ keys }: Word) => keys.length > 0 && !keys.some(isRegionKey);
+  const isPlace = (word: Word) =>
+    word.keys.some(isRegionKey) ||
+    (word.towns.length > 0 && leadsToPlace(words[word.phraseStart - 1]?.text ?? ''));
+  const saysEnough = words.some(isThing) && words.some(isPlace);
+  const relaxed = words.map((word) => {
+    const spare = saysEnough
+      ? !isThing(word) && !isPlace(word)
+      : isTradeWord(word.text) && word.keys.length === 0;
+    return spare && !word.optional ? { ...word, optional: true } : word;
+  });
+  const changed = relaxed.some((word, at) => word !== words[at]);
+  return changed && relaxed.some(({ optional }) => !optional) ? relaxed : undefined;
+}
 
 export function createMatcher(index: SearchIndex) {
   const correct = createCorrector(index);
@@ -56,11 +77,7 @@ export function createMatcher(index: SearchIndex) {
     if (found > 0) return [asTyped, { ...corrected, docs: without(corrected.docs, asTyped.docs) }];
     if (tally(corrected) > 0) return [asTyped, corrected];
 
-    // "Domaine Leflaive" may be listed as "Leflaive".
-    const isSpare = (word: Word) =>
-      !word.optional && isTradeWord(word.text) && word.keys.length === 0;
-    const relaxed = words.map((word) => (isSpare(word) ? { ...word, optional: true } : word));
-    const canRelax = words.some(isSpare) && relaxed.some(({ optional }) => !optional);
-    return canRelax ? [asTyped, ...findMatches(relaxed, scope)] : [asTyped];
+    const relaxed = withoutSpareWords(words);
+    return relaxed ? [asTyped, ...findMatches(relaxed, scope)] : [asTyped];
   };
 }

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Results } from '../../../../domain/catalogue/search/openSearch';
 import { TABS, tabToShow, type Tab } from '../../../../domain/catalogue/search/tabs';
 import type { Summary } from '../../../../domain/catalogue/tables';
 import { space } from '../../../theme';
-import { Text, UnderlineTabs } from '../../common';
+import { Button, Text, UnderlineTabs } from '../../common';
 import { HitList } from './HitList';
 import { NoMatches } from './NoMatches';
 import { RegionMatches } from './RegionMatches';
@@ -24,9 +24,17 @@ export function SearchResults({ results, question, onOpen, onSuggest, onClearFil
   const [chosen, setChosen] = useState<{ tab: Tab; question?: string }>({ tab: 'producer' });
   const tab = chosen.question === question ? chosen.tab : tabToShow(results, chosen.tab);
   const closeMatches = (
-    <Text variant="secondary" style={styles.note}>
-      {t('search.closeMatches')}
-    </Text>
+    <View style={styles.note}>
+      <Text variant="secondary" style={styles.words}>
+        {t('search.closeMatches')}
+      </Text>
+      <Button
+        compact
+        variant="text"
+        label={t('search.empty.suggest')}
+        onPress={() => onSuggest(tab)}
+      />
+    </View>
   );
 
   return (
@@ -52,4 +60,13 @@ export function SearchResults({ results, question, onOpen, onSuggest, onClearFil
   );
 }
 
-const styles = StyleSheet.create({ note: { paddingHorizontal: space.xl, paddingTop: space.md } });
+const styles = StyleSheet.create({
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: space.xl,
+    paddingEnd: space.sm,
+    paddingTop: space.xs,
+  },
+  words: { flex: 1 },
+});
