@@ -7,8 +7,10 @@ import { SECOND } from '../../domain/time';
 import { catalogueServer, watchCatalogueHead } from '../api/catalogue';
 import { db } from '../api/firebase';
 import { useLive } from '../hooks/common/useLive';
+import { reportError } from '../platform/crashReports';
 import { sha256 } from '../platform/sha256';
 import { catalogueStore } from '../storage/catalogue';
+import { useOnline } from './ConnectivityContext';
 import { requiredContext } from './requiredContext';
 
 const WEAK_SIGNAL_RETRY = 15 * SECOND;
@@ -24,11 +26,13 @@ const openKeeper = () =>
     store: catalogueStore,
     sha256,
     now: Date.now,
+    report: reportError,
   }));
 
 /** Opens the stored catalogue at once, and keeps it up to date while the server is in reach. */
 export function CatalogueProvider({ children }: { children: ReactNode }) {
   const [keeper] = useState(openKeeper);
+  const online = useOnline();
   const head = useLive(useMemo(() => watchCatalogueHead(db), []));
 
   useEffect(() => {
@@ -37,13 +41,14 @@ export function CatalogueProvider({ children }: { children: ReactNode }) {
   }, [keeper, head.status, head.value]);
 
   useEffect(() => {
+    if (!online) return;
     // A weak signal can lose a read without Firestore ever losing the server.
     const retries = setInterval(() => {
       const problems = [keeper.getState().problem, keeper.getDownload().problem];
       if (problems.includes('offline')) keeper.refresh();
     }, WEAK_SIGNAL_RETRY);
     return () => clearInterval(retries);
-  }, [keeper]);
+  }, [keeper, online]);
 
   return <Context value={keeper}>{children}</Context>;
 }

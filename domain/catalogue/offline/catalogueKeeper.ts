@@ -15,6 +15,8 @@ export interface CatalogueState {
   opened?: boolean;
   /** Undefined until the core packs are on the phone; a new object after each change. */
   tables?: CatalogueTables;
+  /** Names the packs behind `tables`. An edit leaves it as it is. */
+  edition?: string;
   /** How much of the first fetch has arrived, from 0 to 1. */
   progress?: number;
   /** Why the last refresh failed. */
@@ -43,7 +45,8 @@ export function createCatalogueKeeper(ports: CataloguePorts) {
 
   function adopt(next: HeldCatalogue) {
     held = next;
-    announce({ tables: openTables(readerOf(next.core.files), next.edits), progress: undefined });
+    const { files, edition } = next.core;
+    announce({ tables: openTables(readerOf(files), next.edits), edition, progress: undefined });
   }
 
   async function load() {
@@ -78,7 +81,7 @@ export function createCatalogueKeeper(ports: CataloguePorts) {
   const refresh = oneAtATime(async () => {
     await open();
     if (state.problem) announce({ problem: undefined });
-    await catchUp().catch((error: unknown) => announce({ problem: problemOf(error) }));
+    await catchUp().catch((error: unknown) => announce({ problem: problemOf(error, ports) }));
     void download.resume();
   });
 

@@ -143,8 +143,8 @@ export async function fetchLatest(
   async function obtain(hash: string) {
     const text =
       held?.core.texts.get(hash) ?? (await shelf.read(hash)) ?? (await shelf.fetch(hash));
-    // Kept at once so that a cut-off fetch resumes. A full phone can still use it from memory.
-    await shelf.keep(hash, text).catch(() => {});
+    // Kept at once, so a cut-off fetch resumes. A full phone with no other uses it from memory.
+    await shelf.keep(hash, text).catch((error: unknown) => held && Promise.reject(error));
     return text;
   }
 

@@ -22,4 +22,6 @@ export interface CataloguePorts {
   store: CatalogueStore;
   sha256(text: string): string;
   now(): number;
+  /** Hears of failures that nobody foresaw. */
+  report?(error: unknown): void;
 }

@@ -1,4 +1,5 @@
-import { reasonOf } from '../../calls/refusal';
+import { reasonOf, Refusal } from '../../calls/refusal';
+import type { CataloguePorts } from './ports';
 
 export type CatalogueProblem =
   'offline' | 'damaged' | 'noSpace' | 'unpublished' | 'appTooOld' | 'unknown';
@@ -12,7 +13,8 @@ export class CatalogueFault extends Error {
   }
 }
 
-export function problemOf(error: unknown): CatalogueProblem {
+export function problemOf(error: unknown, { report }: CataloguePorts): CatalogueProblem {
   if (error instanceof CatalogueFault) return error.problem;
+  if (!(error instanceof Refusal)) report?.(error);
   return reasonOf(error) === 'common.errors.offline' ? 'offline' : 'unknown';
 }

@@ -23,17 +23,21 @@ const recordPacks = (manifest?: Manifest) => manifest?.packs.filter(({ core }) =
 
 /** "Download catalogue". Its progress is simply which packs the shelf has, so it always resumes. */
 export function createRecordDownload(
-  { store, now }: CataloguePorts,
+  ports: CataloguePorts,
   shelf: PackShelf,
   currentManifest: () => Manifest | undefined,
   onChange: () => void,
 ) {
+  const { store, now } = ports;
   let request: z.infer<typeof requestSchema> | undefined;
   let running = false;
   let problem: CatalogueProblem | undefined;
 
   const missingFrom = (manifest?: Manifest) =>
     recordPacks(manifest).filter(({ hash }) => !shelf.has(hash));
+
+  const problemIn = (work: Promise<void>) =>
+    work.then(() => undefined, (error: unknown) => problemOf(error, ports));
 
   const discardFor = (manifest?: Manifest) =>
     shelf.discard(recordPacks(manifest).map(({ hash }) => hash));
@@ -61,13 +65,13 @@ export function createRecordDownload(
     if (!request || missingFrom(currentManifest()).length === 0) return;
     running = true;
     onChange();
-    problem = await fetchFor(currentManifest()).then(() => undefined, problemOf);
+    problem = await problemIn(fetchFor(currentManifest()));
     running = false;
     onChange();
   });
 
   async function start() {
-    problem = await noteRequest().then(() => undefined, problemOf);
+    problem = await problemIn(noteRequest());
     if (!problem) await resume();
     onChange();
   }
