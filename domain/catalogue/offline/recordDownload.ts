@@ -37,7 +37,10 @@ export function createRecordDownload(
     recordPacks(manifest).filter(({ hash }) => !shelf.has(hash));
 
   const problemIn = (work: Promise<void>) =>
-    work.then(() => undefined, (error: unknown) => problemOf(error, ports));
+    work.then(
+      () => undefined,
+      (error: unknown) => problemOf(error, ports),
+    );
 
   const discardFor = (manifest?: Manifest) =>
     shelf.discard(recordPacks(manifest).map(({ hash }) => hash));

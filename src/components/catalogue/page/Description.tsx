@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { isEdited } from '../../../../domain/catalogue/editors';
 import type { Producer, Region } from '../../../../domain/catalogue/records';
 import { space } from '../../../theme';
-import { Text } from '../../common';
+import { Text } from '../../common/Text';
 
 export function Description({ record }: { record?: Producer | Region }) {
   const { t, i18n } = useTranslation();
