@@ -2,8 +2,8 @@ import { RECORD_TYPES } from '../../domain/catalogue/kinds';
 import { friendIdsOf } from '../../functions/src/friends/people';
 import { friendListRef, groupsOf, reports } from '../../functions/src/friends/refs';
 import { db } from '../../functions/src/shared/firebase';
+import { makeFriends } from '../../functions/test/makeFriends';
 import { expect, newPerson, test } from '../support/phones';
-import { makeFriends } from './people';
 
 test('a group makes a table of six friends; then a report and a block @friends', async ({
   newPhone,
@@ -16,6 +16,7 @@ test('a group makes a table of six friends; then a report and a block @friends',
     ),
   ]);
   await ana.tab('Friends');
+  await ana.see('No friends yet');
   await Promise.all(
     [ben.person, ...others].map((person) =>
       person.call('requestFriend', { code: ana.person.friendCode }),
@@ -89,8 +90,12 @@ test('a group makes a table of six friends; then a report and a block @friends',
 });
 
 test('a catalogue page sent to a friend opens from their inbox @friends', async ({ newPhone }) => {
-  const [ana, ben] = await Promise.all([newPhone({ name: 'Ana' }), newPhone({ name: 'Ben' })]);
-  await makeFriends(ana.person, ben.person);
+  const [sender, friend] = await Promise.all([newPerson('Ana'), newPerson('Ben')]);
+  await makeFriends(sender, friend);
+  const [ana, ben] = await Promise.all([
+    newPhone({ person: sender }),
+    newPhone({ person: friend }),
+  ]);
   const names: string[] = [];
   for (const type of RECORD_TYPES) {
     const record = (await db.collection(`${type}s`).offset(names.length).limit(1).get()).docs[0]!;

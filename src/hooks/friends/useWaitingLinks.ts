@@ -15,7 +15,6 @@ export function useWaitingLinks() {
   const [links, change] = useStored(deviceStore, storedWaitingLinks, NONE);
   return {
     links,
-    count: links.length,
     add: useCallback(
       (link: LinkTarget) => change((before) => [...without(before, link), link].slice(-MAX_KEPT)),
       [change],

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { newCaller, type Caller } from '../../../test/callers';
+import { makeFriends } from '../../../test/makeFriends';
 import { friendListRef, friendshipRef, inboxOf } from '../refs';
 
 export const trio = () => Promise.all([newCaller('Ana'), newCaller('Ben'), newCaller('Cy')]);
 
-export async function makeFriends(a: Caller, b: Caller) {
-  await a.call('requestFriend', { code: b.friendCode });
-  await b.call('acceptFriend', { userId: a.uid });
-}
+export { makeFriends };
 
 /** The members become friends with the owner, but not with each other. */
 export async function makeGroup(owner: Caller, ...members: Caller[]) {

@@ -1,6 +1,6 @@
-import type { Person } from '../support/phones';
+import type { Caller } from './inProcess';
 
-export async function makeFriends(a: Person, b: Person) {
+export async function makeFriends(a: Caller, b: Caller) {
   await a.call('requestFriend', { code: b.friendCode });
   await b.call('acceptFriend', { userId: a.uid });
 }
