@@ -1,19 +1,18 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import { prepareDevCatalogue } from './stack/devCatalogue';
 import { startEmulators } from './stack/emulators';
-import { DEV_OFFSET, emulatorEnv, isListening, LOOPBACK, portsAt } from './stack/ports';
-import { main, runProgram } from './stack/programs';
+import { DEV_OFFSET, emulatorEnv } from './stack/ports';
+import { buildPreview, servePreview } from './stack/preview';
+import { main } from './stack/programs';
 import { seedContent } from './stack/seed';
 
-async function untilListening(port: number) {
-  while (!(await isListening(port))) await pause(100);
-}
+const PREVIEW = '.cache/preview';
 
 main(async () => {
   console.log('Starting the Firebase emulators.');
   const [emulators, catalogue] = await Promise.all([
     startEmulators(DEV_OFFSET, '.data/emulators'),
     prepareDevCatalogue(),
+    buildPreview(DEV_OFFSET, PREVIEW),
   ]);
   Object.assign(process.env, emulatorEnv(DEV_OFFSET));
   await seedContent(catalogue);
@@ -21,14 +20,11 @@ main(async () => {
   const { DEMO_PASSWORD, seedDemoSignIns } = await import('./stack/demoSignIns');
   const emails = await seedDemoSignIns();
 
-  const port = portsAt(DEV_OFFSET).preview;
-  const preview = runProgram('vite', ['web', '--port', String(port)]);
-  await Promise.race([preview, untilListening(port)]);
-  console.log(`\nWine Beer Guide is at http://${LOOPBACK}:${port}\n`);
+  const address = await servePreview(DEV_OFFSET, PREVIEW);
+  console.log(`\nWine Beer Guide is at ${address}\n`);
   console.log(
     `Sign up, or sign in with the password ${DEMO_PASSWORD} as:\n  ${emails.join('\n  ')}`,
   );
-  console.log('\nCtrl-C stops it, and saves the data in .data for next time.');
-  await Promise.race([preview.catch(() => undefined), emulators.ended]);
-  await emulators.stop();
+  console.log('\nReload the page after changing code. Ctrl-C stops, and saves the data in .data.');
+  await emulators.ended;
 });

@@ -9,12 +9,12 @@ const worklets: Plugin = {
   enforce: 'post',
   transform: {
     filter: {
-      id: { exclude: /react-native-reanimated|[/\\]deps[/\\]/ },
+      id: { exclude: /react-native-reanimated/ },
       code: /useAnimated(Style|Props|Reaction)\(|useDerivedValue\(/,
     },
     async handler(code, id) {
       const result = await transformAsync(code, {
-        filename: id.split('?')[0],
+        filename: id,
         babelrc: false,
         configFile: false,
         parserOpts: { plugins: ['jsx'] },
@@ -28,12 +28,10 @@ const worklets: Plugin = {
 /** The app under react-native-web. It only ever talks to the emulators. */
 export default defineConfig({
   root: path.resolve('web'),
-  cacheDir: path.resolve('.cache/vite'),
   logLevel: 'error',
   plugins: [rnw(), worklets],
   define: { __APP_ENV__: JSON.stringify({ PORT_OFFSET: process.env.PORT_OFFSET }) },
-  optimizeDeps: { rolldownOptions: { plugins: [worklets] } },
-  server: { host: '127.0.0.1', strictPort: true },
+  preview: { host: '127.0.0.1', strictPort: true },
   build: {
     outDir: path.resolve('web/dist'),
     emptyOutDir: true,

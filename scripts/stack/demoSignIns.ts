@@ -18,7 +18,8 @@ const GRANTS: Record<string, Partial<Account>> = {
 };
 
 async function seatAtDemoProducer(uid: string): Promise<void> {
-  const [producer] = (await db.collection('producers').where('name', '==', DEMO_PRODUCER).get()).docs;
+  const [producer] = (await db.collection('producers').where('name', '==', DEMO_PRODUCER).get())
+    .docs;
   if (!producer) throw new Error(`The catalogue has no ${DEMO_PRODUCER} for the demo producer.`);
   await db.runTransaction(async (transaction) =>
     giveSeat(transaction, uid, { producerId: producer.id, isOwner: true, since: Date.now() }),

@@ -15,7 +15,7 @@ import { context } from 'esbuild';
 import { DEMO_PROJECT } from '../../domain/emulators';
 import firebaseJson from '../../firebase.json';
 import { functionsBundle } from './functionsBundle';
-import { isListening, LOOPBACK, portsAt } from './ports';
+import { LOOPBACK, portsAt, requireFreePort } from './ports';
 import { findOnPath, requireJava } from './programs';
 
 const PINNED_CLI = 'firebase-tools@14.27.0';
@@ -68,10 +68,7 @@ function isolatedEnv(scratch: string): NodeJS.ProcessEnv {
 export async function startEmulators(offset: number, dataFolder?: string): Promise<Emulators> {
   requireJava();
   const { auth, firestore, functions } = portsAt(offset);
-  for (const port of [auth, firestore, functions]) {
-    if (await isListening(port))
-      throw new Error(`Port ${port} is in use. Stop what holds it, or set PORT_OFFSET=20.`);
-  }
+  await Promise.all([auth, firestore, functions].map(requireFreePort));
 
   const bundler = await context(functionsBundle);
   await bundler.rebuild();

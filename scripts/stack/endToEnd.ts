@@ -1,4 +1,5 @@
 import { TEST_OFFSET } from './ports';
+import { buildPreview } from './preview';
 import { findBrowser, runProgram } from './programs';
 import { buildCatalogue, seedContent } from './seed';
 import { withTestEmulators } from './testEmulators';
@@ -11,7 +12,7 @@ export async function runEndToEnd(args: string[]): Promise<void> {
   const { TEST_CATALOGUE } = process.env;
   await Promise.all([
     TEST_CATALOGUE ?? buildCatalogue(BUILT_CATALOGUE, ['--csv', 'e2e/fixtures/venues.csv']),
-    runProgram('vite', ['build', 'web'], { PORT_OFFSET: String(TEST_OFFSET) }),
+    buildPreview(TEST_OFFSET, 'web/dist'),
   ]);
   await withTestEmulators(async () => {
     await seedContent(TEST_CATALOGUE ?? BUILT_CATALOGUE);

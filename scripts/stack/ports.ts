@@ -43,3 +43,8 @@ export function isListening(port: number): Promise<boolean> {
     }).on('error', () => resolve(false));
   });
 }
+
+export async function requireFreePort(port: number): Promise<void> {
+  if (await isListening(port))
+    throw new Error(`Port ${port} is in use. Stop what holds it, or set PORT_OFFSET=20.`);
+}
