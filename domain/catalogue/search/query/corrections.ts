@@ -115,9 +115,8 @@ export function createCorrector(index: SearchIndex) {
       if (thorough && text.length >= SHORTEST_GUESSED) correctMissingSpace(words[at]!);
       if (!isSuspect(word) || isUnspaced(text) || /^\d+$/.test(text)) return;
       const unfinished = thorough && at === words.length - 1 && text.length >= SHORTEST_GUESSED;
-      const beyondNames = thorough || text.length >= LONG_WORD;
-      correctInNames(words[at]!, unfinished, beyondNames);
-      if (beyondNames) correctInPhrases(words, at, unfinished);
+      correctInNames(words[at]!, unfinished);
+      if (thorough || text.length >= LONG_WORD) correctInPhrases(words, at, unfinished);
     });
     return words.some((word, at) => WAYS.some((way) => word[way] !== typed[at]![way]))
       ? words
