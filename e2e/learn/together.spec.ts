@@ -14,7 +14,7 @@ test('a guest joins by code, and questions advance on both phones @check6 @learn
   await host.tab('Learn');
   await host.tap(/^Host room/);
   await host.shot('learn-room-choose-quiz');
-  await host.tap('Name the wine, 10 questions');
+  await host.tap(/^Name the wine, Blind tasting/);
   const code = await host.page.getByTestId('code').innerText();
 
   await guest.tab('Learn');
@@ -111,7 +111,7 @@ test('a Challenge shows its results to all three when the second friend finishes
   await host.shot('learn-challenges-empty');
   await host.tap('New Challenge');
   await host.tap(/^Quiz,/);
-  await host.tap('Top shelf, 10 questions');
+  await host.tap(/^Top shelf, General/);
   await host.tap('2 days');
   await host.shot('learn-challenge-new');
   await host.tap('Invite friends');
