@@ -3,6 +3,7 @@ import { otherPerson, relationOf } from '../../../domain/friends/friendship';
 import { withoutPerson } from '../../../domain/friends/group';
 import { deleteMatches } from '../shared/deleteMatches';
 import { db } from '../shared/firebase';
+import { readAll } from '../shared/readAll';
 import { endFriendship, writeListEntry } from './friendships';
 import { changeGroup } from './groups';
 import { readPeople } from './people';
@@ -76,8 +77,6 @@ export async function eraseUser(uid: string): Promise<void> {
     deleteMatches(reports.where('targetUserId', '==', uid)),
   ]);
 }
-
-const readAll = async <T>(query: Query<T>) => (await query.get()).docs.map((doc) => doc.data());
 
 /** Says nothing of who has blocked or reported the user. */
 export async function exportUser(uid: string): Promise<Record<string, unknown>> {
