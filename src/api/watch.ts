@@ -1,6 +1,7 @@
 import {
   onSnapshot,
   type DocumentReference,
+  type DocumentSnapshot,
   type Query,
   type QuerySnapshot,
 } from 'firebase/firestore';
@@ -41,7 +42,7 @@ export function watchDocument<Data>(reference: DocumentReference): Watch<WithId<
     onSnapshot(
       reference,
       WITH_METADATA,
-      observe(watcher, (snapshot) =>
+      observe(watcher, (snapshot: DocumentSnapshot) =>
         snapshot.exists() ? { ...(snapshot.data() as Data), id: snapshot.id } : undefined,
       ),
     );
