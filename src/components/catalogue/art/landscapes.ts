@@ -30,13 +30,23 @@ const FIELDS: Shape[] = [
   ['main', rows(31, (row) => `M${59 + row * 11} 89h2l${row * 13 + 4} 31h-10z`)],
 ];
 
-const FARM: Shape[] = [
+const FARMHOUSE: Shape[] = [
   ...SKY,
   ['deep', 'M-240 66q50-26 100-6t90-4t90 2t90 2t90-2t140 4v30h-600z'],
   ['shade', 'M-240 86q70-22 160-4q50 4 90-8t80 3t90-2t180 11z'],
   ['light', 'M26 76v-13l8-7l8 7h14v13z'],
   ['main', 'M34 55h18l7 9h-16z'],
   ['dark', arch(34, 76, 2.5, 9) + poplar(17, 78, 24) + poplar(66, 77, 19) + poplar(140, 84, 20)],
+];
+
+const VILLAGE: Shape[] = [
+  ...SKY,
+  ['deep', FAR_HILLS],
+  ['shade', 'M-240 86q90-16 180-6q50-2 70-14t60 2t110 10t180 8z'],
+  ['soft', box(18, 56, 16, 11) + box(44, 55, 16, 12)],
+  ['light', box(33, 42, 11, 25)],
+  ['main', 'M31 43l7.5-15l7.5 15zM16 57l4-6h13v6zM44 56v-6h13l5 6z'],
+  ['dark', arch(38.5, 52, 1.8, 6) + arch(38.5, 67, 2.5, 8) + poplar(67, 72, 18) + poplar(-20, 80, 20)],
   ...FIELDS,
 ];
 
@@ -47,8 +57,7 @@ const PEAKS: Shape[] = [
   ['light', 'M36 36h12q4 9 9 16l-8-3l-6 7l-6-7l-10 3q5-7 9-16z'],
 ];
 
-const LAKE: Shape[] = [
-  ...PEAKS,
+const WATER: Shape[] = [
   ['dark', box(-240, 86, 600, 34)],
   ['main', 'M74 93h28M80 100h16M85 107h6M14 96h24M26 105h20M-40 99h26M132 102h24', 2],
 ];
@@ -62,15 +71,18 @@ const ORCHARD: Shape[] = [
   ...FIELDS,
 ];
 
+const FARM = [...FARMHOUSE, ...FIELDS];
+const SHORE = [...FARMHOUSE, ...WATER];
+const LAKE = [...PEAKS, ...WATER];
 const HIGH_FIELDS = [...PEAKS, ...FIELDS];
 
 /** A region gets one of its category's landscapes. */
 export const REGION_ART: Record<Tint, Shape[][]> = {
-  wine: [FARM, HIGH_FIELDS],
+  wine: [FARM, VILLAGE],
   beer: [FARM],
-  spirits: [LAKE],
+  spirits: [SHORE],
   sake: [HIGH_FIELDS, LAKE],
   mead: [ORCHARD],
   cider: [ORCHARD],
-  other: [FARM, LAKE, ORCHARD],
+  other: [FARM, SHORE, ORCHARD],
 };
