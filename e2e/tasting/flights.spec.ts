@@ -84,14 +84,28 @@ test('@check8 @tasting a blind flight shows a guest only letters until the host 
   await guest.shot('tasting-note-closed');
 });
 
-test('@tasting a mat opens with no signal, and notes that miss the closing are kept', async ({
+test('@tasting an invited guest’s mat opens with no signal, and notes that miss the closing are kept', async ({
   newPhone,
 }) => {
   const [host, guest] = await Promise.all([newPerson('Ana'), newPhone({ name: 'Ben' })]);
   const flightId = randomUUID();
   const drinks = DRINKS.map((drinkName) => ({ drinkName }));
   await host.call('createFlight', { flightId, name: 'Cellar', blind: true, drinks });
-  await guest.openLink(`/flight/${await codeOf(host)}`);
+  const target = { kind: 'flight', id: await codeOf(host) } as const;
+  await guest.openLink(`/flight/${target.id}`);
+  await guest.see(/Hosted by Ana/);
+  await guest.tap('Back');
+
+  await guest.person.call('requestFriend', { code: host.friendCode });
+  await host.call('acceptFriend', { userId: guest.person.uid });
+  await host.call('sendToFriends', {
+    friendIds: [guest.person.uid],
+    groupIds: [],
+    target,
+    title: 'Cellar',
+  });
+  await guest.tab('Friends');
+  await guest.tap(/^Cellar,/);
   await guest.tap('Join');
   await score(guest, 'A', '70');
   await guest.see('Your note is in');
