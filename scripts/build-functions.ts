@@ -1,4 +1,9 @@
-import { buildSync } from 'esbuild';
+import { build } from 'esbuild';
+import { checkFunctionSettings } from './deploy/functionSettings';
 import { functionsBundle } from './stack/functionsBundle';
+import { main } from './stack/programs';
 
-buildSync(functionsBundle);
+main(async () => {
+  checkFunctionSettings('functions');
+  await build(functionsBundle);
+});

@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { formatCode } from '../../domain/codes';
-import { DEMO_PROJECT } from '../../domain/emulators';
 import { friendshipsOf } from '../../functions/src/friends/refs';
-import { LOOPBACK, portsAt, TEST_OFFSET } from '../../scripts/stack/ports';
+import { functionUrl, TEST_OFFSET } from '../../scripts/stack/ports';
 import { expect, newPerson, ORIGIN, Phone } from '../support/phones';
 import { chooseName, createSignIn, passAgeGate } from '../support/signUp';
 import { findQr, test } from './camera';
@@ -180,7 +179,7 @@ test('without the app, a link shows its code and names nobody @friends', async (
   request,
 }) => {
   const { friendCode, name } = await newPerson('Anastasia');
-  const link = `http://${LOOPBACK}:${portsAt(TEST_OFFSET).functions}/${DEMO_PROJECT}/us-central1/links/friend/${friendCode}`;
+  const link = `${functionUrl(TEST_OFFSET, 'links')}/friend/${friendCode}`;
   await page.setViewportSize({ width: 390, height: 844 });
   await page.goto(`${link}/?fbclid=abc`);
   await expect(page.getByText(formatCode(friendCode))).toBeVisible();

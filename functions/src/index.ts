@@ -2,9 +2,11 @@ import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { HttpsError, onCall, type FunctionsErrorCode } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { Refusal, type Reason } from '../../domain/calls/refusal';
+import { FUNCTIONS_REGION as region } from '../../domain/calls/region';
 import { SECOND } from '../../domain/time';
 import { features } from './features';
 import { dispatch } from './shared/dispatch';
+import { tryEach } from './shared/tryEach';
 import { profileRef } from './shared/users';
 
 export { links } from './friends/links';
@@ -21,7 +23,7 @@ const ERROR_CODES: Partial<Record<Reason, FunctionsErrorCode>> = {
 
 /** One function serves every call, so that a rare one finds a warm instance. */
 export const api = onCall(
-  { memory: '512MiB', timeoutSeconds: 120, maxInstances: 200 },
+  { region, memory: '512MiB', timeoutSeconds: 120, maxInstances: 200 },
   async ({ data, auth, rawRequest }) => {
     try {
       if (rawRequest.rawBody.length > MAX_REQUEST_BYTES)
@@ -38,19 +40,16 @@ export const api = onCall(
 );
 
 export const sweep = onSchedule(
-  { schedule: 'every 15 minutes', memory: '2GiB', timeoutSeconds: 540, maxInstances: 1 },
-  async () => {
-    // One feature's failure must not starve the others' clean-up.
-    const failures: unknown[] = [];
-    for (const feature of features)
-      await feature.sweep?.(Date.now(), features).catch((error) => failures.push(error));
-    if (failures.length > 0) throw new AggregateError(failures, 'Part of the sweep failed.');
-  },
+  { region, schedule: 'every 15 minutes', memory: '2GiB', timeoutSeconds: 540, maxInstances: 1 },
+  () => tryEach(features, async (feature) => feature.sweep?.(Date.now(), features)),
 );
 
-export const renamed = onDocumentUpdated('profiles/{uid}', async ({ params: { uid } }) => {
-  // Events can arrive out of order, so the name is read afresh.
-  const name: unknown = (await profileRef(uid).get()).get('displayName');
-  if (typeof name === 'string')
-    await Promise.all(features.map((feature) => feature.onRename?.(uid, name)));
-});
+export const renamed = onDocumentUpdated(
+  { region, document: 'profiles/{uid}', timeoutSeconds: 540, maxInstances: 10 },
+  async ({ params: { uid } }) => {
+    // Events can arrive out of order, so the name is read afresh.
+    const name: unknown = (await profileRef(uid).get()).get('displayName');
+    if (typeof name === 'string')
+      await tryEach(features, async (feature) => feature.onRename?.(uid, name));
+  },
+);

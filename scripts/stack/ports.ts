@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { connect } from 'node:net';
+import { FUNCTIONS_REGION } from '../../domain/calls/region';
 import { DEMO_PROJECT, emulatorPorts } from '../../domain/emulators';
 
 if (existsSync('.env')) process.loadEnvFile('.env');
@@ -33,7 +34,7 @@ export function emulatorEnv(offset: number) {
 }
 
 export const functionUrl = (offset: number, name: string) =>
-  `http://${LOOPBACK}:${portsAt(offset).functions}/${DEMO_PROJECT}/us-central1/${name}`;
+  `http://${LOOPBACK}:${portsAt(offset).functions}/${DEMO_PROJECT}/${FUNCTIONS_REGION}/${name}`;
 
 export function isListening(port: number): Promise<boolean> {
   return new Promise((resolve) => {

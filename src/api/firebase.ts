@@ -12,6 +12,7 @@ import {
   initializeFirestore,
 } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import { FUNCTIONS_REGION } from '../../domain/calls/region';
 import { config } from '../platform/config';
 import { authStore } from '../storage/stores';
 
@@ -24,7 +25,7 @@ export const db = initializeFirestore(app, {
   ignoreUndefinedProperties: true,
   ...(config.forceLongPolling && { experimentalForceLongPolling: true }),
 });
-export const functions = getFunctions(app);
+export const functions = getFunctions(app, FUNCTIONS_REGION);
 
 if (config.emulators) {
   const { host, authPort, firestorePort, functionsPort } = config.emulators;
