@@ -13,14 +13,9 @@ import { HEAD_ID, PACKS_COLLECTION } from '../../domain/catalogue/packs/manifest
 import { MINUTE, SECOND } from '../../domain/time';
 import { answeredWithin } from './answeredWithin';
 import { rethrowTranslated } from './errors';
-import { watchDocument } from './watch';
 
 const SMALL_READ_WAIT = 12 * SECOND;
 const LARGE_READ_WAIT = 3 * MINUTE;
-
-/** Speaks after each edit and publish, and whenever the server is in reach again. */
-export const watchCatalogueHead = (db: Firestore) =>
-  watchDocument(doc(db, PACKS_COLLECTION, HEAD_ID));
 
 /** Reads never use Firestore's cache, which answers offline with no rows. */
 export function catalogueServer(db: Firestore): CatalogueServer {

@@ -4,7 +4,8 @@ import {
   type CatalogueKeeper,
 } from '../../domain/catalogue/offline/catalogueKeeper';
 import { SECOND } from '../../domain/time';
-import { catalogueServer, watchCatalogueHead } from '../api/catalogue';
+import { catalogueServer } from '../api/catalogue';
+import { watchCatalogueHead } from '../api/catalogueHead';
 import { db } from '../api/firebase';
 import { useLive } from '../hooks/common/useLive';
 import { reportError } from '../platform/crashReports';
@@ -33,11 +34,11 @@ const openKeeper = () =>
 export function CatalogueProvider({ children }: { children: ReactNode }) {
   const [keeper] = useState(openKeeper);
   const online = useOnline();
-  const head = useLive(useMemo(() => watchCatalogueHead(db), []));
+  const head = useLive(useMemo(() => watchCatalogueHead(), []));
 
   useEffect(() => {
     if (head.status === 'loading') keeper.open();
-    else keeper.refresh();
+    else keeper.followHead();
   }, [keeper, head.status, head.value]);
 
   useEffect(() => {
@@ -45,7 +46,7 @@ export function CatalogueProvider({ children }: { children: ReactNode }) {
     // A weak signal can lose a read without Firestore ever losing the server.
     const retries = setInterval(() => {
       const problems = [keeper.getState().problem, keeper.getDownload().problem];
-      if (problems.includes('offline')) keeper.refresh();
+      if (problems.includes('offline')) keeper.followHead();
     }, WEAK_SIGNAL_RETRY);
     return () => clearInterval(retries);
   }, [keeper, online]);

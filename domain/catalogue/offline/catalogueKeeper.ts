@@ -31,6 +31,7 @@ export function createCatalogueKeeper(ports: CataloguePorts) {
   const listeners = new Set<() => void>();
   let held: HeldCatalogue | undefined;
   let stored: HeldCatalogue | undefined;
+  let headMayLag = false;
   let opening: Promise<void> | undefined;
 
   const download = createRecordDownload(ports, shelf, () => held?.core.manifest, announce);
@@ -62,12 +63,12 @@ export function createCatalogueKeeper(ports: CataloguePorts) {
       .then(() => announce({ opened: true })));
 
   async function catchUp() {
-    const next = await fetchLatest(
-      ports,
-      shelf,
-      held,
-      (progress) => held || announce({ progress }),
-    );
+    const trustHead = !(held && headMayLag);
+    headMayLag = false;
+    const next = await fetchLatest(ports, shelf, held, {
+      trustHead,
+      onProgress: (progress) => held || announce({ progress }),
+    });
     if (next !== held) {
       // A whole download gives way only to another whole one.
       if (download.state().status === 'done') await download.fetchFor(next.core.manifest);
@@ -78,12 +79,18 @@ export function createCatalogueKeeper(ports: CataloguePorts) {
   }
 
   /** Never rejects: a failure leaves the last good catalogue, and is told in `problem`. */
-  const refresh = oneAtATime(async () => {
+  const followHead = oneAtATime(async () => {
     await open();
     if (state.problem) announce({ problem: undefined });
     await catchUp().catch((error: unknown) => announce({ problem: problemOf(error, ports) }));
     void download.resume();
   });
+
+  /** Also asks for edits that the head does not show: a listened-to head can lag one just made. */
+  function refresh() {
+    headMayLag = true;
+    return followHead();
+  }
 
   async function readRecord<Type extends RecordType>(type: Type, id: string) {
     await open();
@@ -99,7 +106,7 @@ export function createCatalogueKeeper(ports: CataloguePorts) {
     await open();
     await download.start();
     // The server drops an edition's packs some time after replacing it.
-    if (downloadState.problem === 'damaged') await refresh();
+    if (downloadState.problem === 'damaged') await followHead();
   }
 
   function subscribe(listener: () => void) {
@@ -109,6 +116,7 @@ export function createCatalogueKeeper(ports: CataloguePorts) {
 
   return {
     open,
+    followHead,
     refresh,
     readRecord,
     startDownload,

@@ -29,6 +29,7 @@ const contentsSchema = z.object({
   version: z.literal(1),
   edition: hashSchema,
   packedAt: z.int(),
+  clock: z.int(),
   edits: z.array(hashSchema),
 });
 
@@ -44,8 +45,17 @@ interface CorePacks {
 export interface HeldCatalogue {
   core: CorePacks;
   packedAt: number;
+  /** `edits` holds every edit up to this time of the head's clock. */
+  clock: number;
   edits: Catalogue;
 }
+
+const unedited = (core: CorePacks, packedAt: number): HeldCatalogue => ({
+  core,
+  packedAt,
+  clock: packedAt,
+  edits: emptyCatalogue(),
+});
 
 async function gatherCore(
   edition: string,
@@ -75,12 +85,12 @@ export async function loadHeld(
   const stored = async (hash: string) =>
     (await shelf.read(hash)) ?? Promise.reject(new CatalogueFault('damaged'));
   const core = await gatherCore(contents.edition, stored);
-  // Lost edits are read again; until then the packs alone are better than nothing.
-  const edits = await Promise.all(contents.edits.map(stored)).then(
-    (pieces): Catalogue => JSON.parse(pieces.join('')),
-    emptyCatalogue,
+  const { packedAt, clock } = contents;
+  return Promise.all(contents.edits.map(stored)).then(
+    (pieces) => ({ core, packedAt, clock, edits: JSON.parse(pieces.join('')) }),
+    // Lost edits are read again; until then the packs alone are better than nothing.
+    () => unedited(core, packedAt),
   );
-  return { core, packedAt: contents.packedAt, edits };
 }
 
 function piecesOf(json: string): string[] {
@@ -97,13 +107,13 @@ function piecesOf(json: string): string[] {
 export async function storeHeld(
   { sha256 }: CataloguePorts,
   shelf: PackShelf,
-  { core, packedAt, edits }: HeldCatalogue,
+  { core, packedAt, clock, edits }: HeldCatalogue,
 ) {
   const pieces = piecesOf(JSON.stringify(edits)).map((text) => [sha256(text), text] as const);
   for (const [hash, text] of [...core.texts, ...pieces]) await shelf.keep(hash, text);
 
   const { edition, manifest } = core;
-  const contents = { version: 1, edition, packedAt, edits: pieces.map(([hash]) => hash) };
+  const contents = { version: 1, edition, packedAt, clock, edits: pieces.map(([hash]) => hash) };
   await shelf.write(CONTENTS_KEY, JSON.stringify(contents));
   await shelf.discardAllBut([
     edition,
@@ -118,7 +128,7 @@ async function fetchHead(server: CatalogueServer) {
   if (format > PACK_FORMAT) throw new CatalogueFault('appTooOld');
   const head = format === PACK_FORMAT ? headSchema.parse(answer) : undefined;
   if (!head?.edition) throw new CatalogueFault('unpublished');
-  return { edition: head.edition, packedAt: head.packedAt };
+  return { ...head, edition: head.edition };
 }
 
 const fetchEdits = (server: CatalogueServer, known: Catalogue, packedAt: number) =>
@@ -138,7 +148,7 @@ export async function fetchLatest(
   { server }: CataloguePorts,
   shelf: PackShelf,
   held: HeldCatalogue | undefined,
-  onProgress: (share: number) => void,
+  { onProgress, trustHead }: { onProgress(share: number): void; trustHead: boolean },
 ): Promise<HeldCatalogue> {
   async function obtain(hash: string) {
     const text =
@@ -148,13 +158,13 @@ export async function fetchLatest(
     return text;
   }
 
-  const { edition, packedAt } = await fetchHead(server);
+  const { edition, packedAt, clock } = await fetchHead(server);
   const core =
     held?.core.edition === edition ? held.core : await gatherCore(edition, obtain, onProgress);
-  const base =
-    held?.core === core && held.packedAt === packedAt
-      ? held
-      : { core, packedAt, edits: emptyCatalogue() };
+  const base = held?.core === core && held.packedAt === packedAt ? held : unedited(core, packedAt);
+  if (trustHead && base.clock === clock) return base;
+
   const fresh = await fetchEdits(server, base.edits, packedAt);
-  return countRecords(fresh) === 0 ? base : { ...base, edits: layOver(base.edits, fresh) };
+  if (countRecords(fresh) === 0 && base.clock === clock) return base;
+  return { ...base, clock, edits: layOver(base.edits, fresh) };
 }

@@ -9,6 +9,8 @@ import { useFacts } from '../../hooks/catalogue/useFacts';
 import { useFormat } from '../../hooks/common/useFormat';
 import type { ScreenProps } from '../../navigation/types';
 
+const SIBLINGS_SHOWN = 4;
+
 export function DrinkScreen({ route }: ScreenProps<'Drink'>) {
   return <RecordPage type="drink" id={route.params.id} Body={DrinkBody} />;
 }
@@ -36,7 +38,11 @@ function DrinkBody({ tables, summary, record }: BodyProps<'drink'>) {
         ]}
       />
       <DrinkNotes drinkId={summary.id} />
-      <RecordSection title={t('catalogue.page.moreDrinks')} records={siblings} />
+      <RecordSection
+        title={t('catalogue.page.moreDrinks')}
+        records={siblings.slice(0, SIBLINGS_SHOWN)}
+        onSeeAll={siblings.length > SIBLINGS_SHOWN ? facts.producer.action.onPress : undefined}
+      />
     </PageBody>
   );
 }

@@ -106,6 +106,19 @@ describe('the download', () => {
 });
 
 describe('an update', () => {
+  test('is one read while the head stands still, also after edits and a restart', async () => {
+    const { world, app } = await phoneWith('core');
+    world.edit({ producers: [aProducer('adler', { name: 'Adlerhof', updatedAt: ++world.time })] });
+    world.head = { ...world.head, clock: world.time };
+    await app.followHead();
+    expect(nameOf(app)).toBe('Adlerhof');
+
+    world.readsLeft = 1;
+    const restarted = await world.startApp();
+    await restarted.followHead();
+    expect(restarted.getState().problem).toBeUndefined();
+  });
+
   test('by one edit fetches no pack, and survives a restart', async () => {
     const { world, app } = await phoneWith('everything');
     world.packsRead = [];
