@@ -1,7 +1,7 @@
 import Supercluster from 'supercluster';
 import { distanceKm, type LatLng } from './geo';
 import type { Place } from './placeStrips';
-import { isInView, MAX_ZOOM, WORLD_POINTS, type Viewport } from './viewport';
+import { isInView, MAX_ZOOM, offsetFrom, WORLD_POINTS, type Viewport } from './viewport';
 
 export interface Pin extends LatLng {
   /** Differs whenever the pin stands for other places. */
@@ -12,6 +12,7 @@ export interface Pin extends LatLng {
 /** Each marker is a native view and a bitmap, and more than this makes a phone's map stutter. */
 export const MAX_PINS = 150;
 const CLUSTER_POINTS = 44;
+const PIN_POINTS = 34;
 /** Pins just off the screen are ready when the map is dragged. */
 const OFF_SCREEN = 0.25;
 /** Places this close still overlap at the closest zoom. */
@@ -50,11 +51,27 @@ export function clusterPlaces(places: Place[], exactZoom: number): Pin[] {
   });
 }
 
+/** A cluster stands amid its places, which can bring it onto another. The larger takes both. */
+function mergeOverlaps(pins: Pin[], view: Viewport): Pin[] {
+  const kept: { pin: Pin; x: number; y: number }[] = [];
+  for (const pin of [...pins].sort((a, b) => b.places.length - a.places.length)) {
+    const { x, y } = offsetFrom(view, pin);
+    const under = kept.find((other) => Math.hypot(other.x - x, other.y - y) < PIN_POINTS);
+    if (under) {
+      const { id, places } = under.pin;
+      under.pin = { ...under.pin, id: `${id}+${pin.id}`, places: places.concat(pin.places) };
+    } else {
+      kept.push({ pin, x, y });
+    }
+  }
+  return kept.map(({ pin }) => pin);
+}
+
 /** The pins to draw: those in or near the view, and of too many, the most central. */
 export function pinsInView(pins: Pin[], view: Viewport): Pin[] {
   const near = pins.filter((pin) => isInView(view, pin, OFF_SCREEN));
-  if (near.length <= MAX_PINS) return near;
-  return near.sort((a, b) => distanceKm(view, a) - distanceKm(view, b)).slice(0, MAX_PINS);
+  if (near.length > MAX_PINS) near.sort((a, b) => distanceKm(view, a) - distanceKm(view, b));
+  return mergeOverlaps(near.slice(0, MAX_PINS), view);
 }
 
 /** Zooming in would not part these, so tapping their pin lists them. */

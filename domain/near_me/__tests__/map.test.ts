@@ -97,6 +97,17 @@ describe('pins', () => {
     fc.assert(property, { numRuns: 60 });
   });
 
+  test('never cover each other', () => {
+    const property = fc.property(scattered, fc.constantFrom(1, 5, 25), (points, km) => {
+      const view = viewAround(points[0]!, km);
+      const pins = pinsInView(clusterPlaces(placesAt(points), clusterZoom(view.zoom)), view);
+      return pins.every((pin, at) =>
+        pins.slice(at + 1).every((other) => distanceKm(pin, other) / kmPerPoint(view) > 32),
+      );
+    });
+    fc.assert(property, { numRuns: 60 });
+  });
+
   test('three venues on one point are listed at the first tap', () => {
     const [pin, ...others] = clusterPlaces(placesAt([BEAUNE, BEAUNE, BEAUNE]), 10);
     expect(others).toEqual([]);

@@ -63,7 +63,7 @@ export function NearbyResults(props: Props) {
         <ResultsCaption
           count={nearby.matches.length}
           filters={filters}
-          fromUser={Boolean(origin.fix)}
+          note={map.shown ? undefined : t(origin.fix ? 'nearMe.nearestFirst' : 'nearMe.fromCentre')}
           onClear={() => onChoose({ filters: NO_FILTERS })}
         />
       )}
@@ -71,9 +71,8 @@ export function NearbyResults(props: Props) {
   );
 
   if (!map.shown && !empty) {
-    // Another search starts at the top of the list.
     const search = JSON.stringify([origin.region?.id, origin.centre === origin.home, km, filters]);
-    return <PlaceList key={search} header={caption} {...{ nearby, describe, onOpen }} />;
+    return <PlaceList search={search} header={caption} {...{ nearby, describe, onOpen }} />;
   }
   return (
     <>

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Nearby } from '../../../domain/near_me/findNearby';
@@ -17,19 +17,30 @@ const FROM_THE_TOP = { disabled: true };
 
 interface Props {
   nearby: Nearby;
+  /** When this changes, the list returns to its top. */
+  search?: string;
   header?: ReactElement;
   describe: Describe;
   onOpen(venueId: string): void;
 }
 
-export function PlaceList({ nearby: { matches, unknown }, header, describe, onOpen }: Props) {
+export function PlaceList({
+  nearby: { matches, unknown },
+  search,
+  header,
+  describe,
+  onOpen,
+}: Props) {
   const { t } = useTranslation();
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
   const items = useMemo(
     (): Item[] => (unknown.length > 0 ? [...matches, MAY_BE_OPEN, ...unknown] : matches),
     [matches, unknown],
   );
   return (
     <FlashList
+      ref={list}
       data={items}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={FROM_THE_TOP}

@@ -7,12 +7,11 @@ import { Button, Text } from '../common';
 interface Props {
   count: number;
   filters: Filters;
-  /** Whether distances are from the user, and not from the middle of a region. */
-  fromUser: boolean;
+  note: string | undefined;
   onClear(): void;
 }
 
-export function ResultsCaption({ count, filters, fromUser, onClear }: Props) {
+export function ResultsCaption({ count, filters, note, onClear }: Props) {
   const { t } = useTranslation();
   return (
     <View style={styles.caption}>
@@ -30,7 +29,7 @@ export function ResultsCaption({ count, filters, fromUser, onClear }: Props) {
         />
       ) : (
         <Text variant="secondary" color="muted">
-          {t(fromUser ? 'nearMe.nearestFirst' : 'nearMe.fromCentre')}
+          {note}
         </Text>
       )}
     </View>

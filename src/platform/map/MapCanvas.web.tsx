@@ -1,6 +1,6 @@
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
-import { useEffect, useEffectEvent, useRef, useState, type MouseEvent } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type MouseEvent } from 'react';
 import { createPortal } from 'react-dom';
 import { nearestCopy, wrapLongitude } from '../../../domain/near_me/geo';
 import { MAX_ZOOM, MIN_ZOOM, type Camera } from '../../../domain/near_me/viewport';
@@ -82,10 +82,12 @@ export function MapCanvas(props: MapCanvasProps) {
     return show(map, L.circle(centre, { ...RING, radius: ring.km * 1000, interactive: false }));
   }, [map, ring, shown.lng]);
 
-  useEffect(() => {
-    const view = { ...shown, ...size };
-    return map && show(map, L.layerGroup(townMarkers(townsIn(view), markers, view)));
-  }, [map, markers, shown, size, townsIn]);
+  const view = useMemo(() => ({ ...shown, ...size }), [shown, size]);
+  const towns = useMemo(() => townsIn(view), [townsIn, view]);
+  useEffect(
+    () => map && show(map, L.layerGroup(townMarkers(towns, markers, view))),
+    [map, markers, towns, view],
+  );
 
   return (
     <>
