@@ -46,6 +46,7 @@ test('@near_me the map shows pins, clusters and cards, anywhere on Earth', async
     await dragMap(phone, 250, 0);
     await phone.tap('Search this area');
     await phone.see('Nothing within 5 km');
+    await phone.see(/^The nearest is Date Line Rum Shed, \d\d km away/);
     await phone.shot('near-map-empty');
     await phone.tap('List');
     await phone.see('Nothing within 5 km');

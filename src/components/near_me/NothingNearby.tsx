@@ -24,14 +24,16 @@ export function NothingNearby(props: Props) {
   const { centre, choices, nearest, describe, compact, onChoose, onSearchAround, onSuggest } =
     props;
   const { t } = useTranslation();
-  const { radius } = useDistanceText();
+  const { radius, distance } = useDistanceText();
   const filtered = isFiltered(choices.filters);
 
   function wayTo(place: Place): { hint: string; action: ButtonProps } {
-    const { venue, distance } = describe(place);
-    const km = RADII_KM.find((wider) => wider >= distanceKm(centre, place));
+    // From the middle of the search, as the radius in the title is.
+    const away = distanceKm(centre, place);
+    const { name } = describe(place).venue;
+    const km = RADII_KM.find((wider) => wider >= away);
     return {
-      hint: t('nearMe.empty.nearest', { name: venue.name, distance }),
+      hint: t('nearMe.empty.nearest', { name, distance: distance(away, place.approximate) }),
       action: km
         ? {
             label: t('nearMe.empty.widen', { distance: radius(km) }),
