@@ -52,6 +52,21 @@ export function inAny(from: Selection, sets: DocSet[]): Selection {
   return { bits, blocks };
 }
 
+/** An `inAny` that keeps its last answers, so the words already typed cost nothing on the next key. */
+export function rememberingInAny(size: number): typeof inAny {
+  let recent: { from: Selection; sets: DocSet[]; docs: Selection }[] = [];
+  return (from, sets) => {
+    const step = recent.find(
+      (known) =>
+        known.from === from &&
+        known.sets.length === sets.length &&
+        known.sets.every((set, at) => set === sets[at]),
+    ) ?? { from, sets, docs: inAny(from, sets) };
+    recent = [step].concat(recent.filter((known) => known !== step)).slice(0, size);
+    return step.docs;
+  };
+}
+
 export function without(from: Selection, removed: Selection): Selection {
   if (isEmpty(removed)) return from;
   const bits = from.bits.slice();

@@ -7,6 +7,7 @@ import {
   BLOCK_SIZE,
   blocksFor,
   hasDoc,
+  rememberingInAny,
   removeDoc,
   selectAll,
   type DocSet,
@@ -32,7 +33,11 @@ import { exactly, lengthOf, openTermTable, type Lines } from './termTable';
 const LONG_LISTS = 2500;
 const KEPT_LONG_READS = 64;
 const KEPT_RECENT_READS = 32;
-export const MAX_KEPT_SETS = (KEPT_LONG_READS + KEPT_RECENT_READS) * Object.keys(FIELD).length;
+const KEPT_STEPS = 8;
+const MAX_SETS_PER_STEP = 12;
+export const MAX_KEPT_SETS =
+  (KEPT_LONG_READS + KEPT_RECENT_READS) * Object.keys(FIELD).length +
+  KEPT_STEPS * MAX_SETS_PER_STEP;
 
 const packedRegionKeys = (tables: CatalogueTables) =>
   regionKeys((id) => {
@@ -145,6 +150,7 @@ export function openIndex(tables: CatalogueTables) {
     /** Leaves out what lies in a region's subregions. */
     directlyUnder: (key: string) => readLists(sets.find(exactly(key)), blockCount) as DocSet[],
     everything,
+    narrow: rememberingInAny(KEPT_STEPS),
     /** The documents of each type that are neither retired nor replaced. */
     current: perType((type) => once(() => currentDocs(type))),
     firstEditedDoc,

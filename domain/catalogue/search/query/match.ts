@@ -74,10 +74,9 @@ export function match(index: SearchIndex, words: Word[], scope: Selection): Word
   const clues = words.map((word): Clue => Object.assign(evidenceFor(index, word), { word }));
   const needed = clues.filter(({ word }) => !word.optional);
   const described = isDescription(words);
-  let docs = passing(
-    scope,
-    needed.map((clue) => anyName(clue).concat(clue.meant, clue.hinted)),
-  );
+  let docs = needed
+    .map((clue) => anyName(clue).concat(clue.meant, clue.hinted))
+    .reduce(index.narrow, scope);
 
   // "Breweries in Belgium" leaves out New Belgium Brewing, yet "Hole in the Wall" is still a name.
   for (const clue of needed) {
