@@ -43,7 +43,7 @@ input,
 textarea {
   outline: none;
 }
-iframe {
+#root > iframe {
   width: 390px;
   height: min(844px, 100vh - 32px);
   margin: auto;
