@@ -123,7 +123,11 @@ test('a mock exam is sent to a friend, and ends when its time is up @learn', asy
   await phone.tap('Next question');
   await phone.see(/^(20:00|19:\d\d)$/);
   await phone.shot('learn-exam-question');
-  await phone.page.clock.setSystemTime(Date.now() + 21 * MINUTE);
+  // Playwright's clock would also replace the timers that the app already has running.
+  await phone.page.evaluate((later) => {
+    const { now } = Date;
+    Date.now = () => now() + later;
+  }, 21 * MINUTE);
   await phone.see("Time's up");
   await phone.see('1 of 30');
   await phone.shot('learn-exam-time-up');

@@ -2,6 +2,7 @@ import { FieldPath, type Query } from 'firebase-admin/firestore';
 import { masteryOf } from '../../../domain/learn/mastery';
 import { deleteMatches } from '../shared/deleteMatches';
 import { db } from '../shared/firebase';
+import { readAll } from '../shared/readAll';
 import { removeChallenger } from './challenges';
 import { readHistory } from './learner';
 import { attemptsOf, challengesOf, reviewItemsOf, roomsOf } from './refs';
@@ -56,9 +57,6 @@ export async function renamePlayer(uid: string, name: string): Promise<void> {
   }
 }
 
-const readAll = async <Data>(query: Query<Data>) =>
-  (await query.get()).docs.map((snapshot) => ({ id: snapshot.id, ...snapshot.data() }));
-
 /** A Challenge is given without its other players, whose names and scores are theirs. */
 export async function exportLearning(uid: string) {
   const [attempts, reviewItems, history, challenges] = await Promise.all([
@@ -71,8 +69,7 @@ export async function exportLearning(uid: string) {
     attempts,
     reviewItems,
     mastery: masteryOf(history),
-    challenges: challenges.map(({ id, quizId, hostId, state, createdAt, deadline }) => ({
-      id,
+    challenges: challenges.map(({ quizId, hostId, state, createdAt, deadline }) => ({
       quizId,
       hosted: hostId === uid,
       state,
