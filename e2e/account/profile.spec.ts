@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { readAccount, settingsRef, userRef } from '../../functions/src/shared/users';
 import { PASSWORD } from '../support/people';
-import { expect, signIn, SUBSCRIBER, test, type Phone } from '../support/phones';
+import { expect, newPerson, signIn, SUBSCRIBER, test, type Phone } from '../support/phones';
+import { startNote } from '../tasting/steps';
 
 async function openSettings(phone: Phone) {
   await phone.tab('Profile');
@@ -98,4 +99,35 @@ test('a suspended account is shut out at once, and can be reinstated @account', 
   await userRef(phone.person.uid).update({ suspended: false });
   await phone.tab('Profile');
   await phone.see('Taster');
+});
+
+test('signing out warns of an unsynced note, and keeps it for that account only @account', async ({ newPhone }) => {
+  const [phone, other] = await Promise.all([newPhone(), newPerson('Other')]);
+  async function signOut() {
+    await openSettings(phone);
+    await phone.tap(/^Sign out/);
+  }
+  async function switchTo(email: string) {
+    await phone.answer('Sign out');
+    await phone.see('Get started');
+    await phone.goOnline();
+    await signIn(phone, email);
+    await phone.tab('Taste');
+  }
+
+  await phone.goOffline();
+  await startNote(phone, 'Barrel sample');
+  await phone.tap('Save');
+  await signOut();
+  await phone.see("1 change hasn't synced yet");
+  await phone.shot('profile-sign-out');
+  await switchTo(other.email);
+  await phone.see('No notes yet');
+
+  await signOut();
+  await switchTo(phone.person.email);
+  await phone.see('Barrel sample');
+  const notesOf = async (uid: string) => (await userRef(uid).collection('notes').get()).size;
+  await expect.poll(() => notesOf(phone.person.uid)).toBe(1);
+  expect(await notesOf(other.uid)).toBe(0);
 });
