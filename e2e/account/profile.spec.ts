@@ -101,7 +101,9 @@ test('a suspended account is shut out at once, and can be reinstated @account', 
   await phone.see('Taster');
 });
 
-test('signing out warns of an unsynced note, and keeps it for that account only @account', async ({ newPhone }) => {
+test('signing out warns of an unsynced note, and keeps it for that account only @account', async ({
+  newPhone,
+}) => {
   const [phone, other] = await Promise.all([newPhone(), newPerson('Other')]);
   async function signOut() {
     await openSettings(phone);

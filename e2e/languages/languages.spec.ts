@@ -4,12 +4,21 @@ import { english } from '../../src/i18n/locales/en';
 import { located, NAPA } from '../near_me/nearMe';
 import { expect, test, type Phone } from '../support/phones';
 
-const RAW_KEY = new RegExp(`\\b(${Object.keys(english).join('|')})\\.[a-z]\\w+|{{|}}|\\$t\\(|\\bundefined\\b|\\bNaN\\b`);
+const RAW_KEY = new RegExp(
+  `\\b(${Object.keys(english).join('|')})\\.[a-z]\\w+|{{|}}|\\$t\\(|\\bundefined\\b|\\bNaN\\b`,
+);
 
-const stringsOf = (language: Language): typeof english => (language === 'en' ? english : JSON.parse(readFileSync(`src/i18n/locales/${language}.json`, 'utf8')));
+const stringsOf = (language: Language): typeof english =>
+  language === 'en'
+    ? english
+    : JSON.parse(readFileSync(`src/i18n/locales/${language}.json`, 'utf8'));
 
 /** Quicker than by role, which matters over 21 languages. */
-const tapStarting = (phone: Phone, name: string) => phone.page.locator(`[tabindex="0"][aria-label^=${JSON.stringify(name)}]:visible`).last().click();
+const tapStarting = (phone: Phone, name: string) =>
+  phone.page
+    .locator(`[tabindex="0"][aria-label^=${JSON.stringify(name)}]:visible`)
+    .last()
+    .click();
 
 /** Starts and ends in Settings. */
 async function openMainScreens(phone: Phone, words: typeof english) {
@@ -17,7 +26,12 @@ async function openMainScreens(phone: Phone, words: typeof english) {
   const back = () => tap(words.common.back);
   async function shows(text: string) {
     await phone.see(text);
-    const shownAndSpoken = await phone.page.evaluate(() => [document.body.innerText, ...[...document.querySelectorAll('[aria-label]')].map(({ ariaLabel }) => ariaLabel)].join('\n'));
+    const shownAndSpoken = await phone.page.evaluate(() =>
+      [
+        document.body.innerText,
+        ...[...document.querySelectorAll('[aria-label]')].map(({ ariaLabel }) => ariaLabel),
+      ].join('\n'),
+    );
     expect(shownAndSpoken).not.toMatch(RAW_KEY);
   }
 
@@ -49,7 +63,9 @@ async function openMainScreens(phone: Phone, words: typeof english) {
   await tap(words.profile.settings.title);
 }
 
-test('the main screens open in all 21 languages with no raw key @languages', async ({ newPhone }) => {
+test('the main screens open in all 21 languages with no raw key @languages', async ({
+  newPhone,
+}) => {
   test.slow();
   const phone = await newPhone(located(NAPA));
   await phone.tab('Profile');
@@ -65,7 +81,9 @@ test('the main screens open in all 21 languages with no raw key @languages', asy
   }
 });
 
-test("the phone's language is the default, and no other is loaded @languages", async ({ newPhone }) => {
+test("the phone's language is the default, and no other is loaded @languages", async ({
+  newPhone,
+}) => {
   const phone = await newPhone({ locale: 'ja-JP' });
   const loaded = new Set<string>();
   phone.page.on('request', (request) => {
