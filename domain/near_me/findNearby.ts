@@ -75,7 +75,8 @@ export function findNearby(tables: CatalogueTables, query: NearbyQuery): Nearby 
 
   const places = openPlaces(tables);
   const { centre, from = centre } = query;
-  const wanted = places.within(centre, query.km).filter(isWanted);
+  const all = places.within(centre, query.km);
+  const wanted = categories.length > 0 || saved || notVisited ? all.filter(isWanted) : all;
   const inRange = doorsFirst(from === centre ? wanted : nearestFirst(wanted, from), from);
   const nearby: Nearby = { matches: open === 'any' ? inRange : [], unknown: [] };
   for (const place of open === 'any' ? [] : inRange) {

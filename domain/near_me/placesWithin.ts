@@ -48,5 +48,10 @@ export function placesWithin(strips: Strip[], centre: LatLng, km: number): Place
       found.push(place);
     }
   }
-  return Array.from(new Float64Array(keys).sort(), (key) => found[key % MAX_FINDS]!);
+
+  // A plain loop, since Hermes pays dearly for each callback and iterator step.
+  const sorted = new Float64Array(keys).sort();
+  const nearestFirst: Place[] = [];
+  for (let at = 0; at < found.length; at++) nearestFirst[at] = found[sorted[at]! % MAX_FINDS]!;
+  return nearestFirst;
 }
