@@ -65,6 +65,15 @@ test('@catalogue without the download a page shows what the phone knows; the dow
     await phone.restart(venue);
     await phone.see(MISSING_DETAILS);
   });
+
+  await test.step('with no catalogue at all, the page waits for a connection', async () => {
+    await phone.page.addInitScript(() => void indexedDB.deleteDatabase('catalogue'));
+    await phone.restart(venue);
+    await phone.see(/^Connect once to get the catalogue/);
+    await phone.shot('catalogue-first-fetch-offline');
+    await phone.goOnline();
+    await phone.see(/12 Quarry Lane/);
+  });
 });
 
 test('@check9 @catalogue after the download, a producer and own notes open in airplane mode', async ({
