@@ -106,8 +106,9 @@ test('the daily quiz loses no answer to a dropped connection or a restart @learn
 test('a mock exam is sent to a friend, and ends when its time is up @learn', async ({
   newPhone,
 }) => {
-  const [phone, ben] = await Promise.all([newPhone({ grants: SUBSCRIBER }), newPerson('Ben')]);
-  await befriend(phone.person, ben);
+  const [person, ben] = await Promise.all([newPerson('Ana', SUBSCRIBER), newPerson('Ben')]);
+  await befriend(person, ben);
+  const phone = await newPhone({ person });
   await phone.tab('Learn');
   await phone.tap(/^Foundation mock exam/);
   await phone.shot('learn-exam-intro');
@@ -123,11 +124,7 @@ test('a mock exam is sent to a friend, and ends when its time is up @learn', asy
   await phone.tap('Next question');
   await phone.see(/^(20:00|19:\d\d)$/);
   await phone.shot('learn-exam-question');
-  // Playwright's clock would also replace the timers that the app already has running.
-  await phone.page.evaluate((later) => {
-    const { now } = Date;
-    Date.now = () => now() + later;
-  }, 21 * MINUTE);
+  await phone.page.clock.setSystemTime(Date.now() + 21 * MINUTE);
   await phone.see("Time's up");
   await phone.see('1 of 30');
   await phone.shot('learn-exam-time-up');

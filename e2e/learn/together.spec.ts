@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE } from '../../domain/time';
 import { challengesOf, rooms, roomsOf } from '../../functions/src/learn/refs';
-import { expect, SUBSCRIBER, test } from '../support/phones';
+import { expect, newPerson, SUBSCRIBER, test } from '../support/phones';
 import { befriend, choose, playToSummary, playUnseen, rightAndWrong } from './playing';
 
 test('a guest joins by code, and questions advance on both phones @check6 @learn', async ({
@@ -97,13 +97,15 @@ test('someone the host has blocked cannot join the room @check12 @learn', async 
 test('a Challenge shows its results to all three when the second friend finishes @check7 @learn', async ({
   newPhone,
 }) => {
+  const hana = await newPerson('Hana', SUBSCRIBER);
+  const friends = await Promise.all([newPerson('Ben'), newPerson('Cy')]);
+  for (const friend of friends) await befriend(hana, friend);
   const phones = await Promise.all([
-    newPhone({ name: 'Hana', grants: SUBSCRIBER }),
-    newPhone({ name: 'Ben' }),
-    newPhone({ name: 'Cy' }),
+    newPhone({ person: hana }),
+    newPhone({ person: friends[0] }),
+    newPhone({ person: friends[1] }),
   ]);
   const [host, ben, cy] = phones;
-  for (const friend of [ben, cy]) await befriend(host.person, friend.person);
 
   await host.tab('Learn');
   await host.tap(/^Challenges/);
