@@ -1,10 +1,11 @@
 import { readFileSync, statSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { readQuestionFiles } from '../../learn/questionFiles';
-import { OUTPUT, outputOf, refuseAny, type Platform } from './tools';
+import { OUTPUT, outputOf, PLATFORMS, refuseAny, type Platform } from './tools';
 
 const NOT_FOR_PHONES = [
   // opening_hours is under the LGPL, and the rest would add megabytes.
-  /node_modules\/(opening_hours|cities\.json|i18n-iso-countries|@photostructure|@rapideditor)\//,
+  /node_modules\/(opening_hours|cities\.json|i18n-iso-countries\/langs|@photostructure|@rapideditor)\//,
   /node_modules\/(leaflet|jsqr|react-dom|react-native-web|html2canvas|(us|world)-atlas)\//,
   /node_modules\/(firebase-admin|firebase-functions|@grpc|flexsearch|minisearch|fast-check)\//,
   /^(bench|content\/questions|e2e|functions|scripts|web)\//,
@@ -59,6 +60,7 @@ async function makeBundle(platform: Platform): Promise<string> {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    `--max-workers=${Math.ceil(availableParallelism() / PLATFORMS.length)}`,
     `--bundle-output=${bundle}`,
     `--sourcemap-output=${bundle}.map`,
     `--assets-dest=${OUTPUT}/${platform}-assets`,

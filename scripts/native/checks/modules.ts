@@ -6,14 +6,16 @@ const ANDROID_ONLY = ['react-native-vision-camera-barcode-scanner'];
 
 function hasNativeCode(name: string, platform: Platform): boolean {
   if (platform === 'ios' && ANDROID_ONLY.includes(name)) return false;
-  const buildFile = platform === 'ios' ? /\.podspec$/ : /^build\.gradle/;
+  const buildFile = platform === 'ios' ? /\.podspec$/ : /^(build\.gradle|CMakeLists)/;
   return [`node_modules/${name}`, `node_modules/${name}/${platform}`]
     .filter(existsSync)
     .some((folder) => readdirSync(folder).some((file) => buildFile.test(file)));
 }
 
 const nativeLibraries = (platform: Platform) =>
-  Object.keys(dependencies).filter((name) => hasNativeCode(name, platform));
+  Object.keys(dependencies).filter(
+    (name) => name !== 'react-native' && hasNativeCode(name, platform),
+  );
 
 async function autolinking<Answer>(command: string, platform: string): Promise<Answer> {
   const args = [command, '--json', `--platform=${platform}`];
@@ -44,8 +46,10 @@ export async function checkAutolinking(platform: Platform): Promise<string> {
 }
 
 function specOf(library: string): string | undefined {
-  const manifest = JSON.parse(readFileSync(`node_modules/${library}/package.json`, 'utf8'));
-  return manifest.codegenConfig?.name;
+  const { codegenConfig } = JSON.parse(
+    readFileSync(`node_modules/${library}/package.json`, 'utf8'),
+  );
+  return codegenConfig?.includesGeneratedCode ? undefined : codegenConfig?.name;
 }
 
 export async function checkCodegen(): Promise<string> {
