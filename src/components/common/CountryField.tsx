@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { COUNTRY_CODES } from '../../../domain/account/account';
 import { foldText } from '../../../domain/text';
 import { useFormat } from '../../hooks/common/useFormat';
@@ -40,10 +40,7 @@ export function CountryField({ label, value, onChange, error }: Props) {
         label={label}
         value={value ? format.country(value) : t('common.choose')}
         error={error}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
+        onPress={() => setOpen(true)}
       />
       <Sheet visible={open} title={label} layout="fixed" onClose={() => setOpen(false)}>
         <CountryList

@@ -1,4 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { Icon, type IconName } from '../../platform/Icon';
 import { colors, radius, space } from '../../theme';
 import { Button, type ButtonProps } from './Button';
@@ -20,6 +21,7 @@ interface Props {
 }
 
 export function Notice({ message, kind = 'info', action, style }: Props) {
+  useAnnouncement(kind === 'info' ? undefined : message);
   if (!message) return null;
   const { icon, color } = LOOKS[kind];
   return (

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../platform/Icon';
 import { colors, radius, space } from '../../theme';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -28,11 +29,7 @@ export function SelectField({ label, value, onPress, error }: Props) {
         </Text>
         <Icon name="chevron-down" size={20} color={colors.muted} />
       </Touchable>
-      {error ? (
-        <Text role="alert" variant="secondary" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }

@@ -1,6 +1,13 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { colors, radius, space } from '../../theme';
 import { IconButton } from './IconButton';
@@ -15,6 +22,9 @@ export interface SheetProps {
   layout?: 'padded' | 'flush' | 'fixed';
   footer?: ReactNode;
 }
+
+/** iOS can drop a sheet that is presented in the same frame in which another is dismissed. */
+const IOS_PAUSE_MS = 50;
 
 /** Gone the moment `visible` is false, so the next sheet can open: iOS presents one at a time. */
 export function Sheet({ visible, ...props }: SheetProps) {
@@ -31,7 +41,15 @@ function OpenSheet({
   const { t } = useTranslation();
   const sheet = useRef<ActionSheetRef>(null);
   const tallest = useWindowDimensions().height * 0.85;
-  useEffect(() => sheet.current?.show(), []);
+
+  useEffect(() => {
+    // The library makes room only for a keyboard that opens after it does.
+    Keyboard.dismiss();
+    const show = () => sheet.current?.show();
+    if (Platform.OS !== 'ios') return show();
+    const timer = setTimeout(show, IOS_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <ActionSheet

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { colors, fonts, radius, space } from '../../theme';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
@@ -43,6 +44,8 @@ export function TextField({
           selectionColor={colors.accent}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={2}
+          // iOS keeps the caret above the keyboard only if the page does the scrolling.
+          scrollEnabled={input.multiline ? false : undefined}
           style={[styles.input, input.multiline && styles.multiline, style]}
           onFocus={(event) => {
             setFocused(true);
@@ -56,13 +59,8 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error ? (
-        <Text role="alert" variant="secondary" color="danger">
-          {error}
-        </Text>
-      ) : hint ? (
-        <Text variant="caption">{hint}</Text>
-      ) : null}
+      <FieldError message={error} />
+      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
     </View>
   );
 }

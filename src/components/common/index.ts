@@ -4,6 +4,7 @@ export * from './Card';
 export * from './Chip';
 export * from './ChoiceCard';
 export * from './CountryField';
+export * from './FieldError';
 export * from './FormField';
 export * from './Hero';
 export * from './IconButton';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AROMA_FAMILIES, type AromaFamily } from '../../../domain/tasting/aromas';
 import { foldText } from '../../../domain/text';
 import { useTastingWords } from '../../hooks/tasting/useTastingWords';
@@ -29,14 +29,7 @@ export function AromaField({ label, offered, ...choice }: Props) {
       </Text>
       <ChipRow>
         <AromaChips ids={[...new Set([...offered, ...choice.chosen])]} {...choice} />
-        <Chip
-          icon="add"
-          label={t('tasting.note.moreAromas')}
-          onPress={() => {
-            Keyboard.dismiss();
-            setOpen(true);
-          }}
-        />
+        <Chip icon="add" label={t('tasting.note.moreAromas')} onPress={() => setOpen(true)} />
       </ChipRow>
       <Sheet
         visible={open}

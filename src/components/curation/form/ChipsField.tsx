@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ChipRow, Text } from '../../common';
+import { ChipRow, FieldError, Text } from '../../common';
 
 export const toggled = <Item,>(items: Item[], item: Item) =>
   items.includes(item) ? items.filter((each) => each !== item) : [...items, item];
@@ -21,11 +21,7 @@ export function ChipsField({
         {label}
       </Text>
       <ChipRow>{children}</ChipRow>
-      {error ? (
-        <Text role="alert" variant="secondary" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }

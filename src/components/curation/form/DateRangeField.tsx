@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Closure } from '../../../../domain/near_me/hours';
 import { useHoursText } from '../../../hooks/near_me/useHoursText';
 import { space } from '../../../theme';
-import { SelectField, Sheet, Text } from '../../common';
+import { FieldError, SelectField, Sheet } from '../../common';
 import { MonthGrid } from './MonthGrid';
 
 export const NO_DATES: Closure = { from: '', to: '' };
@@ -31,19 +31,12 @@ export function DateRangeField({ yearly, value, invalid, onChange }: Props) {
               value={
                 value[end] ? text.dates({ from: value[end], to: value[end] }) : t('common.choose')
               }
-              onPress={() => {
-                Keyboard.dismiss();
-                setPicking(end);
-              }}
+              onPress={() => setPicking(end)}
             />
           </View>
         ))}
       </View>
-      {invalid && (
-        <Text role="alert" variant="secondary" color="danger">
-          {t('curation.hours.badDates')}
-        </Text>
-      )}
+      {invalid && <FieldError message={t('curation.hours.badDates')} />}
       {picking && (
         <Sheet
           visible

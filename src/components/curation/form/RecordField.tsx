@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type TextInputProps } from 'react-native';
+import { type TextInputProps } from 'react-native';
 import { CATEGORIES, PRODUCER_KINDS, type RecordType } from '../../../../domain/catalogue/kinds';
 import type { FieldName } from '../../../../domain/curation/fields';
 import { useFieldText } from '../../../hooks/curation/useFieldText';
@@ -81,10 +81,7 @@ function PickedRecord({ type, control, name }: Props<'producerId' | 'regionId'>)
         label={label(name)}
         value={field.value ? lines(name, { [name]: field.value }).join() : t(unset)}
         error={fieldState.error && t('curation.form.chooseOne')}
-        onPress={() => {
-          Keyboard.dismiss();
-          setPicking(true);
-        }}
+        onPress={() => setPicking(true)}
       />
       <RecordPicker
         visible={picking}
