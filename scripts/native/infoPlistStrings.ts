@@ -20,7 +20,7 @@ export function infoPlistStrings(): { path: string; text: string }[] {
   return LANGUAGES.map((language) => ({
     path: `ios/WineBeerGuide/${language}.lproj/InfoPlist.strings`,
     text: [
-      '/* Generated from src/i18n/locales by scripts/native/permissionTexts.ts. */',
+      '/* Generated from src/i18n/locales by `npm run permission-texts`. */',
       ...Object.entries(usageDescriptions(language)).map(
         ([key, text]) => `"${key}" = ${JSON.stringify(text)};`,
       ),
