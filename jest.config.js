@@ -24,9 +24,10 @@ module.exports = {
       roots: ['<rootDir>/src'],
       testMatch: ['**/__tests__/**/*.test.ts?(x)'],
       testPathIgnorePatterns: ['\\.server\\.test\\.ts$'],
+      transform: { '\\.mjs$': 'babel-jest' },
       resolver: 'react-native-worklets/jest/resolver.js',
       transformIgnorePatterns: [
-        'node_modules/(?!((@?react-native|expo|@expo|@react-navigation|@shopify|@notifee|@noble)[^/]*|kdbush|geokdbush|supercluster|tinyqueue|flatqueue|uuid|any-ascii)/)',
+        'node_modules/(?!((@?react-native|expo|@expo|@react-navigation|@shopify|@notifee|@noble|@?firebase)[^/]*|kdbush|geokdbush|supercluster|tinyqueue|flatqueue|uuid|any-ascii)/)',
       ],
       setupFilesAfterEnv: ['<rootDir>/jest/setupApp.js'],
     },

@@ -35,6 +35,7 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 jest.mock('expo-file-system', () => ({}));
 jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
+jest.mock('expo-speech-recognition', () => ({}));
 jest.mock('react-native-change-icon', () => ({
   getIcon: jest.fn(async () => 'Default'),
   changeIcon: jest.fn(async (name) => name),
