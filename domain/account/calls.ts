@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineCall } from '../calls/defineCall';
 import { ageDetailsSchema, displayNameSchema, type Account } from './account';
+import { exportCursorSchema, type ExportPart } from './dataExport';
 
 export const accountCalls = {
   createAccount: defineCall<Account>()({
@@ -9,12 +10,13 @@ export const accountCalls = {
     needs: 'signIn',
   }),
   setAiConsent: defineCall()({ input: z.object({ given: z.boolean() }), perHour: 60 }),
-  // A suspended account keeps the right to its data, so these two ask only for a sign-in.
-  exportMyData: defineCall<{ json: string }>()({
+  // A suspended account keeps the right to its data, so these ask only for a sign-in.
+  exportMyData: defineCall<ExportPart>()({
     input: z.object({}),
     perHour: 6,
     needs: 'signIn',
   }),
+  exportMore: defineCall<ExportPart>()({ input: exportCursorSchema, perHour: 200, needs: 'signIn' }),
   deleteAccount: defineCall()({ input: z.object({}), perHour: 10, needs: 'signIn' }),
 };
 

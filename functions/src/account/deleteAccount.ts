@@ -4,6 +4,7 @@ import { deleteMatches } from '../shared/deleteMatches';
 import type { Feature, SignInContext } from '../shared/feature';
 import { db } from '../shared/firebase';
 import { rateLimits } from '../shared/rateLimit';
+import { tryEach } from '../shared/tryEach';
 import { profileRef, userRef } from '../shared/users';
 import { deleteSignIn } from './signIns';
 
@@ -44,5 +45,5 @@ export async function finishInterruptedDeletions(now: number, features: Feature[
     .where('startedAt', '<', now - INTERRUPTED_AFTER)
     .limit(50)
     .get();
-  for (const { id } of docs) await erase(id, now, features);
+  await tryEach(docs, ({ id }) => erase(id, now, features));
 }

@@ -1,11 +1,11 @@
 import type { accountCalls } from '../../../domain/account/calls';
-import { deleteMatches } from '../shared/deleteMatches';
 import type { Feature } from '../shared/feature';
-import { rateLimits } from '../shared/rateLimit';
+import { sweepCounters } from '../shared/rateLimit';
+import { tryEach } from '../shared/tryEach';
 import { userRef } from '../shared/users';
 import { createAccount } from './createAccount';
 import { deleteAccount, finishInterruptedDeletions } from './deleteAccount';
-import { exportMyData } from './exportMyData';
+import { exportMore, exportMyData } from './exportMyData';
 import { sweepAbandonedSignIns } from './signIns';
 
 export const account: Feature<typeof accountCalls> = {
@@ -13,13 +13,11 @@ export const account: Feature<typeof accountCalls> = {
     createAccount,
     deleteAccount,
     exportMyData,
+    exportMore,
     async setAiConsent({ given }, { uid, now, account: { aiConsentAt } }) {
       await userRef(uid).update({ aiConsentAt: given ? (aiConsentAt ?? now) : null });
     },
   },
-  async sweep(now, features) {
-    await finishInterruptedDeletions(now, features);
-    await deleteMatches(rateLimits.where('expiresAt', '<=', now));
-    await sweepAbandonedSignIns(now);
-  },
+  sweep: (now, features) =>
+    tryEach([finishInterruptedDeletions, sweepCounters, sweepAbandonedSignIns], (chore) => chore(now, features)),
 };

@@ -5,7 +5,7 @@ import { db } from '../shared/firebase';
 import { readAll } from '../shared/readAll';
 import { removeChallenger } from './challenges';
 import { readHistory } from './learner';
-import { attemptsOf, challengesOf, reviewItemsOf, roomsOf } from './refs';
+import { challengesOf, reviewItemsOf, roomsOf } from './refs';
 import { removePlayer } from './rooms/membership';
 
 interface GameKind {
@@ -59,14 +59,12 @@ export async function renamePlayer(uid: string, name: string): Promise<void> {
 
 /** A Challenge is given without its other players, whose names and scores are theirs. */
 export async function exportLearning(uid: string) {
-  const [attempts, reviewItems, history, challenges] = await Promise.all([
-    readAll(attemptsOf(uid)),
+  const [reviewItems, history, challenges] = await Promise.all([
     readAll(reviewItemsOf(uid)),
     readHistory(uid),
     readAll(challengesOf(uid)),
   ]);
   return {
-    attempts,
     reviewItems,
     mastery: masteryOf(history),
     challenges: challenges.map(({ quizId, hostId, state, createdAt, deadline }) => ({

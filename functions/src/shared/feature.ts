@@ -34,7 +34,7 @@ export interface Feature<Calls = unknown> {
   sweep?(now: number, features: Feature[]): Promise<void>;
   /** Leaves no trace of the uid in the feature's collections. `users/{uid}` is already gone. */
   eraseUser?(uid: string, now: number): Promise<void>;
-  /** The feature's sections of "Export my data". */
+  /** The feature's sections of "Export my data", apart from those in `LONG_LISTS`. */
   exportUser?(uid: string): Promise<Record<string, unknown>>;
   onRename?(uid: string, displayName: string): Promise<void>;
   onBlock?(blockerId: string, blockedId: string, now: number): Promise<void>;

@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { Refusal } from '../../../domain/calls/refusal';
 import { HOUR } from '../../../domain/time';
+import { deleteMatches } from './deleteMatches';
 import { db } from './firebase';
 
 export const rateLimits = db.collection('rateLimits');
@@ -20,3 +21,5 @@ export async function countCall(
   );
   if ((await counter.get()).get('count') > perHour) throw new Refusal('common.errors.tooFast');
 }
+
+export const sweepCounters = (now: number) => deleteMatches(rateLimits.where('expiresAt', '<=', now));

@@ -5,7 +5,7 @@ import type { CallContext } from '../shared/feature';
 import { db } from '../shared/firebase';
 import { userRef } from '../shared/users';
 
-const gridsOf = (uid: string) => userRef(uid).collection('grids');
+export const gridsOf = (uid: string) => userRef(uid).collection('grids');
 
 export function saveGrid(grid: CheckedInput<'saveGrid'>, { uid }: CallContext): Promise<void> {
   return db.runTransaction(async (transaction) => {

@@ -1,3 +1,4 @@
+import { gatherExport } from '../../../domain/account/dataExport';
 import { utcDate } from '../../../domain/time';
 import { call, LONG_CALL } from '../../api/call';
 import { shareFile } from '../../platform/share';
@@ -5,9 +6,9 @@ import { useAction } from '../common/useAction';
 
 export function useExport() {
   return useAction(async () => {
-    const { json } = await call('exportMyData', {}, LONG_CALL);
+    const first = await call('exportMyData', {}, LONG_CALL);
     await shareFile({
-      text: json,
+      text: await gatherExport(first, (cursor) => call('exportMore', cursor, LONG_CALL)),
       fileName: `wine-beer-guide-${utcDate(Date.now())}.json`,
       mimeType: 'application/json',
     });

@@ -6,7 +6,6 @@ import { settingsRef } from '../../shared/users';
 import { publishQuizzes } from '../publishQuizzes';
 import { readQuestion, withdrawQuestion } from '../questionBank';
 import { progressRef } from '../refs';
-import { exportLearning } from '../userData';
 import { answer, BANK, DENIED, idsIn, play, RIGHT, start, WRONG } from './support';
 
 const NOON = Date.parse('2021-01-05T12:00:00Z');
@@ -84,8 +83,8 @@ test('a finished quiz counts once, keeps the best score, and can be played again
     open: {},
     daily: null,
   });
-  const exported = await exportLearning(ana.uid);
-  expect(exported.attempts.map(({ score }) => score).sort()).toEqual([1, 2]);
+  const exported = JSON.parse((await ana.call('exportMyData', {})).json);
+  expect(exported.attempts.map(({ score }: { score: number }) => score).sort()).toEqual([1, 2]);
   expect(exported.mastery[1]).toMatchObject({ topic: 'regions', answered: 4, percent: 75 });
 });
 
