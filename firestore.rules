@@ -88,6 +88,11 @@ service cloud.firestore {
           return value is int && value >= least && value <= most;
         }
 
+        // A note on a custom grid outlives the subscription, so any past one will do.
+        function isPaidGrid(grid) {
+          return isText(grid, 6000) && accountOf(uid).premiumUntil != null;
+        }
+
         function isNote(data) {
           return data.deleted == false
             && data.keys().hasOnly(['version', 'updatedAt', 'syncedAt', 'deleted', 'createdAt', 'drinkId',
@@ -100,7 +105,7 @@ service cloud.firestore {
             && isBetween(data.get('vintage', 1700), 1700, 2200)
             && isBetween(data.get('score', 0), 0, 100)
             && isText(data.gridId, 40)
-            && isText(data.get('customGrid', ''), 6000)
+            && (!('customGrid' in data) || isPaidGrid(data.customGrid))
             && areAnswers(data['values']);
         }
 

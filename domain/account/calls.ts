@@ -16,7 +16,11 @@ export const accountCalls = {
     perHour: 6,
     needs: 'signIn',
   }),
-  exportMore: defineCall<ExportPart>()({ input: exportCursorSchema, perHour: 200, needs: 'signIn' }),
+  exportMore: defineCall<ExportPart>()({
+    input: exportCursorSchema,
+    perHour: 200,
+    needs: 'signIn',
+  }),
   deleteAccount: defineCall()({ input: z.object({}), perHour: 10, needs: 'signIn' }),
 };
 

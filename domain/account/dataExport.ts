@@ -20,7 +20,7 @@ export async function gatherExport(
 ): Promise<string> {
   if (!first.next) return first.json;
   const whole: LongLists = JSON.parse(first.json);
-  for (let part = first; part.next; ) {
+  for (let part = first; part.next;) {
     part = await fetchPart(part.next);
     const more: LongLists = JSON.parse(part.json);
     for (const list of LONG_LISTS) whole[list] = whole[list].concat(more[list]);

@@ -75,8 +75,9 @@ export const friendsCalls = {
 
   sendToFriends: defineCall()({
     input: recipientsSchema.extend({
-      // Only its host's choice of players puts a Challenge in an inbox.
-      target: linkTargetSchema.refine(({ kind }) => kind !== 'challenge'),
+      // Only its host's choice of players puts a Challenge in an inbox. A friend code there
+      // would outlast its owner's account.
+      target: linkTargetSchema.refine(({ kind }) => kind !== 'challenge' && kind !== 'friend'),
       title: z.string().trim().max(MAX_TITLE_LENGTH),
     }),
     perHour: 120,

@@ -152,7 +152,9 @@ async function challenge(host: Caller, guest: Caller, ...finishers: Caller[]) {
 export async function learn(cast: Cast) {
   const { leaver, friend } = cast;
   await play(leaver, { kind: 'daily', utcOffset: 0 }, [WRONG]);
-  const { attemptId, questions } = await play(leaver, { kind: 'quiz', quizId: 'mock-foundation' }, [RIGHT]);
+  const { attemptId, questions } = await play(leaver, { kind: 'quiz', quizId: 'mock-foundation' }, [
+    RIGHT,
+  ]);
   await leaver.call('handInExam', { attemptId });
   await leaver.call('writeFeedback', {});
   const questionId = questions[0]!.id;

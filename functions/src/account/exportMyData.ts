@@ -1,5 +1,10 @@
 import { FieldPath } from 'firebase-admin/firestore';
-import { LONG_LISTS, type ExportCursor, type ExportPart, type LongLists } from '../../../domain/account/dataExport';
+import {
+  LONG_LISTS,
+  type ExportCursor,
+  type ExportPart,
+  type LongLists,
+} from '../../../domain/account/dataExport';
 import { Refusal } from '../../../domain/calls/refusal';
 import type { SignInContext } from '../shared/feature';
 import { auth } from '../shared/firebase';
@@ -34,7 +39,10 @@ async function readLongLists(uid: string, from?: ExportCursor) {
   return { lists };
 }
 
-export async function exportMyData(_input: object, { uid, now, account, features }: SignInContext): Promise<ExportPart> {
+export async function exportMyData(
+  _input: object,
+  { uid, now, account, features }: SignInContext,
+): Promise<ExportPart> {
   if (!account) throw new Refusal('common.errors.noAccount');
   const [{ email }, displayName, settings, sections, { lists, next }] = await Promise.all([
     auth.getUser(uid),
@@ -52,7 +60,10 @@ export async function exportMyData(_input: object, { uid, now, account, features
   return { json: JSON.stringify(Object.assign(head, ...sections, lists)), next };
 }
 
-export async function exportMore(from: ExportCursor, { uid, account }: SignInContext): Promise<ExportPart> {
+export async function exportMore(
+  from: ExportCursor,
+  { uid, account }: SignInContext,
+): Promise<ExportPart> {
   if (!account) throw new Refusal('common.errors.noAccount');
   const { lists, next } = await readLongLists(uid, from);
   return { json: JSON.stringify(lists), next };

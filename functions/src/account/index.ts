@@ -19,5 +19,7 @@ export const account: Feature<typeof accountCalls> = {
     },
   },
   sweep: (now, features) =>
-    tryEach([finishInterruptedDeletions, sweepCounters, sweepAbandonedSignIns], (chore) => chore(now, features)),
+    tryEach([finishInterruptedDeletions, sweepCounters, sweepAbandonedSignIns], (chore) =>
+      chore(now, features),
+    ),
 };

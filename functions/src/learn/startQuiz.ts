@@ -14,7 +14,7 @@ import { QUIZZES } from '../../../domain/learn/quizzes';
 import { REVIEW_LENGTH } from '../../../domain/learn/review';
 import type { CallContext } from '../shared/feature';
 import { db } from '../shared/firebase';
-import { requirePremium } from '../shared/users';
+import { holdAccount, requirePremium } from '../shared/users';
 import { readOwnChallenge } from './challenges';
 import { drawFor, readProgress } from './learner';
 import { dailyQuestionIds, readDrawn } from './questionBank';
@@ -33,7 +33,8 @@ function onlyAttempt(
 ): Promise<Started> {
   const ref = attemptsOf(uid).doc(attemptId);
   return db.runTransaction(async (transaction) => {
-    const existing = (await transaction.get(ref)).data();
+    const [stored] = await Promise.all([transaction.get(ref), holdAccount(transaction, uid)]);
+    const existing = stored.data();
     const attempt = existing ?? newAttempt(plan, now);
     if (!existing) transaction.create(ref, attempt);
     return { attemptId, attempt };
@@ -47,7 +48,10 @@ function openAttempt(
   { uid, now }: CallContext,
 ): Promise<Started | undefined> {
   return db.runTransaction(async (transaction) => {
-    const progress = await readProgress(transaction, uid);
+    const [progress] = await Promise.all([
+      readProgress(transaction, uid),
+      holdAccount(transaction, uid),
+    ]);
     const openId = progress.open[quizId];
     const unfinished = openId && (await transaction.get(attemptsOf(uid).doc(openId))).data();
     if (unfinished) return { attemptId: openId, attempt: unfinished };

@@ -22,4 +22,5 @@ export async function countCall(
   if ((await counter.get()).get('count') > perHour) throw new Refusal('common.errors.tooFast');
 }
 
-export const sweepCounters = (now: number) => deleteMatches(rateLimits.where('expiresAt', '<=', now));
+export const sweepCounters = (now: number) =>
+  deleteMatches(rateLimits.where('expiresAt', '<=', now));

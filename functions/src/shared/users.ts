@@ -1,3 +1,4 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import type { Account } from '../../../domain/account/account';
 import { DEFAULT_SETTINGS, isAiOn, type AiToggle } from '../../../domain/account/settings';
 import { Refusal } from '../../../domain/calls/refusal';
@@ -13,8 +14,15 @@ export async function readAccount(uid: string): Promise<Account | undefined> {
   return (await userRef(uid).get()).data() as Account | undefined;
 }
 
-export async function readDisplayName(uid: string): Promise<string> {
-  const name: unknown = (await profileRef(uid).get()).get('displayName');
+/** A call can outlast its account. After this, a deletion waits, and finds what the transaction writes. */
+export async function holdAccount(transaction: Transaction, uid: string): Promise<void> {
+  if (!(await transaction.get(userRef(uid))).exists) throw new Refusal('common.errors.noAccount');
+}
+
+/** In a transaction, it also does the work of `holdAccount`. */
+export async function readDisplayName(uid: string, transaction?: Transaction): Promise<string> {
+  const profile = await (transaction?.get(profileRef(uid)) ?? profileRef(uid).get());
+  const name: unknown = profile.get('displayName');
   if (typeof name !== 'string') throw new Refusal('common.errors.notFound');
   return name;
 }

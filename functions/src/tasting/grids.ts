@@ -3,12 +3,13 @@ import { Refusal } from '../../../domain/calls/refusal';
 import { GRID_LIMITS } from '../../../domain/tasting/grids';
 import type { CallContext } from '../shared/feature';
 import { db } from '../shared/firebase';
-import { userRef } from '../shared/users';
+import { holdAccount, userRef } from '../shared/users';
 
 export const gridsOf = (uid: string) => userRef(uid).collection('grids');
 
 export function saveGrid(grid: CheckedInput<'saveGrid'>, { uid }: CallContext): Promise<void> {
   return db.runTransaction(async (transaction) => {
+    await holdAccount(transaction, uid);
     const { docs } = await transaction.get(gridsOf(uid).select());
     const others = docs.filter(({ id }) => id !== grid.id);
     if (others.length >= GRID_LIMITS.perAccount) throw new Refusal('tasting.errors.tooManyGrids');

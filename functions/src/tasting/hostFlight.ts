@@ -22,8 +22,8 @@ export async function createFlight(
   { flightId, name, blind, drinks }: CheckedInput<'createFlight'>,
   { uid, now }: CallContext,
 ): Promise<void> {
-  const hostName = await readDisplayName(uid);
   await db.runTransaction(async (transaction) => {
+    const hostName = await readDisplayName(uid, transaction);
     const existing = await readFlight(transaction, flightId);
     if (existing?.hostId === uid) return;
     if (existing) throw new Refusal('common.errors.notAllowed');

@@ -42,8 +42,8 @@ export async function previewFlight(
 }
 
 export async function joinFlight({ code }: CheckedInput<'joinFlight'>, { uid }: CallContext) {
-  const name = await readDisplayName(uid);
   return db.runTransaction(async (transaction) => {
+    const name = await readDisplayName(uid, transaction);
     const { id, memberIds, tasters } = await readJoinable(transaction, code, uid);
     if (!memberIds.includes(uid)) {
       transaction.update(flights.doc(id), {

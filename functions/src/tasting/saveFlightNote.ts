@@ -6,6 +6,7 @@ import type { Version } from '../../../domain/tasting/sync/types';
 import { MINUTE } from '../../../domain/time';
 import type { CallContext } from '../shared/feature';
 import { db } from '../shared/firebase';
+import { holdAccount } from '../shared/users';
 import { flights, noteIn, noteRef, readFlight, writeNote } from './flightStore';
 
 /** As in the rules for personal notes. */
@@ -14,12 +15,16 @@ const CLOCK_TOLERANCE = 5 * MINUTE;
 /** Takes a note from a phone's outbox, and gives what the server holds as a result. */
 export async function saveFlightNote(
   { flightId, slot, updatedAt, body }: CheckedInput<'saveFlightNote'>,
-  { uid, now }: CallContext,
+  { uid, now, account }: CallContext,
 ): Promise<Version<Note>[]> {
   if (updatedAt > now + CLOCK_TOLERANCE) throw new Refusal('common.errors.badInput');
+  // A note on a custom grid outlives the subscription, so any past one will do.
+  if (body?.customGrid && account.premiumUntil === null)
+    throw new Refusal('common.errors.needsSubscription');
   const id = flightNoteId(flightId, slot);
 
   return db.runTransaction(async (transaction) => {
+    await holdAccount(transaction, uid);
     const flight = await readFlight(transaction, flightId);
     const held = noteIn(await transaction.get(noteRef(uid, id)));
     if (held && held.updatedAt >= updatedAt) return [held];
@@ -42,9 +47,12 @@ export async function saveFlightNote(
       return [held, noteIn(await transaction.get(noteRef(uid, copyId))) ?? store(copyId, personal)];
     }
 
+    const markBefore = taster.marks[slot];
     if (note?.flight) taster.marks[slot] = markFor(flight, note);
     else delete taster.marks[slot];
-    transaction.update(flights.doc(flightId), { tasters: flight.tasters });
+    // The whole table shares this document, which takes about one write a second.
+    if (taster.marks[slot] !== markBefore)
+      transaction.update(flights.doc(flightId), { tasters: flight.tasters });
     return [store(id, note)];
   });
 }

@@ -12,7 +12,7 @@ import { noteSchema, type Note } from '../../../domain/tasting/notes';
 import { saveId, saveSchema } from '../../../domain/tasting/saves';
 import { toDocument } from '../../../domain/tasting/sync/documents';
 import { HOUR } from '../../../domain/time';
-import { newCaller, newSignIn } from '../../../functions/test/callers';
+import { newCaller, newSignIn, SUBSCRIBER } from '../../../functions/test/callers';
 import { clientOf } from '../../../functions/test/rules';
 import { syncedDocuments } from '../syncedDocuments';
 
@@ -50,7 +50,7 @@ test('a pull reads only what changed, and fails offline instead of finding nothi
 });
 
 test('the rules take the largest note that the editor allows', async () => {
-  const notes = notesOf((await newCaller('Ana')).uid);
+  const notes = notesOf((await newCaller('Ana', SUBSCRIBER)).uid);
   for (const answer of ['酒'.repeat(4000), '🍷'.repeat(2000), Array(100).fill('a'.repeat(32)), 5]) {
     const values = Object.fromEntries(
       Array.from({ length: 12 }, (_, i) => [String(i).padStart(40, 'f'), answer]),

@@ -7,7 +7,10 @@ import { PART_BYTES } from '../exportMyData';
 test('a large account, even a suspended one, is exported whole in replies of bounded size', async () => {
   const ana = await newCaller('Ana', { suspended: true });
   async function fill(list: string, count: number, bytesEach: number) {
-    const items = Array.from({ length: count }, (_, at) => ({ id: `n${1000 + at}`, text: '酒'.repeat(bytesEach / 3) }));
+    const items = Array.from({ length: count }, (_, at) => ({
+      id: `n${1000 + at}`,
+      text: '酒'.repeat(bytesEach / 3),
+    }));
     const own = userRef(ana.uid).collection(list);
     const batch = db.batch().set(own.doc('gone'), { deleted: true });
     for (const { id, text } of items) batch.set(own.doc(id), { text });
@@ -25,5 +28,9 @@ test('a large account, even a suspended one, is exported whole in replies of bou
     return parts.at(-1)!;
   });
   expect(JSON.parse(json)).toMatchObject({ account: { id: ana.uid }, notes, saves, attempts });
-  expect(parts.map((part) => Buffer.byteLength(part.json) < 1.1 * PART_BYTES)).toEqual([true, true, true]);
+  expect(parts.map((part) => Buffer.byteLength(part.json) < 1.1 * PART_BYTES)).toEqual([
+    true,
+    true,
+    true,
+  ]);
 });

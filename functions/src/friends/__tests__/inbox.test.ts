@@ -37,3 +37,11 @@ it('lets only those in a room invite to it, and withdraws the invites', async ()
   await withdrawInvites(invite.target);
   expect(await itemsOf(ben)).toEqual([]);
 });
+
+it("does not store someone else's friend code in an inbox", async () => {
+  const [ana, ben, cy] = await trio();
+  await makeFriends(ana, ben);
+  const target = { kind: 'friend', id: cy.friendCode } as const;
+  const sending = { target, title: 'Cy', friendIds: [ben.uid], groupIds: [] };
+  await expect(ana.call('sendToFriends', sending)).rejects.toThrow('badInput');
+});

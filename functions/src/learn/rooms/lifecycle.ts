@@ -17,10 +17,11 @@ export async function createRoom(
   { roomId, quizId }: CheckedInput<'createRoom'>,
   { uid, now }: CallContext,
 ): Promise<void> {
-  const [name, questionIds] = await Promise.all([readDisplayName(uid), drawFor(uid, quizId)]);
+  const questionIds = await drawFor(uid, quizId);
   await db.runTransaction(async (transaction) => {
     const existing = (await transaction.get(rooms.doc(roomId))).data();
     if (existing) return requireHost(existing, uid);
+    const name = await readDisplayName(uid, transaction);
     const code = await issueCode(transaction, 'room', roomId);
     transaction.create(rooms.doc(roomId), {
       version: LEARN_FORMAT,

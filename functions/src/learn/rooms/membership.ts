@@ -42,16 +42,13 @@ export async function joinRoom({ code }: CheckedInput<'joinRoom'>, context: Call
   if (!roomId) throw new Refusal('learn.errors.roomNotFound');
   if (await checkSeat(roomId, context)) return { roomId };
 
-  await rooms.doc(roomId).set(
-    {
-      memberIds: FieldValue.arrayUnion(uid),
-      players: { [uid]: newPlayer(name) },
-      expiresAt: now + ROOM_IDLE_LIMIT,
-    },
-    { merge: true },
-  );
+  await rooms.doc(roomId).update({
+    memberIds: FieldValue.arrayUnion(uid),
+    [`players.${uid}`]: newPlayer(name),
+    expiresAt: now + ROOM_IDLE_LIMIT,
+  });
   try {
-    await checkSeat(roomId, context);
+    await Promise.all([checkSeat(roomId, context), readDisplayName(uid)]);
   } catch (error) {
     await removePlayer(roomId, uid, now);
     throw error;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { assertFails } from '@firebase/rules-unit-testing';
+import { Transaction } from 'firebase-admin/firestore';
 import { doc, getDoc, updateDoc } from 'firebase/firestore';
 import { slotResults, type Flight } from '../../../../domain/tasting/flights';
 import type { Note, Poured } from '../../../../domain/tasting/notes';
@@ -156,4 +157,14 @@ test('a deleted guest leaves no trace, and a deleted host takes the flight but n
   const { notes } = JSON.parse((await guest.call('exportMyData', {})).json);
   expect(notes).toMatchObject([{ drinkName: 'Friday · A', score: 70 }]);
   expect(notes[0].flight).toBeUndefined();
+});
+
+test('an edit that changes nothing on the mat does not write the flight', async () => {
+  const { guest, flightId, write } = await table(true);
+  await write(guest, 'A', 80);
+  const update = jest.spyOn(Transaction.prototype, 'update');
+  await write(guest, 'A', 90, 11);
+  await write(guest, 'B', 70);
+  expect(update.mock.calls.map(([ref]) => ref.id)).toEqual([flightId]);
+  update.mockRestore();
 });

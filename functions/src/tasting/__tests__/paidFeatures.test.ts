@@ -1,8 +1,8 @@
 import { assertFails } from '@firebase/rules-unit-testing';
-import { doc, getDoc, setDoc } from 'firebase/firestore';
+import { doc, getDoc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { standardFields, type Grid } from '../../../../domain/tasting/grids';
 import { DAY } from '../../../../domain/time';
-import { newCaller, SUBSCRIBER } from '../../../test/callers';
+import { newCaller, SUBSCRIBER, type Caller } from '../../../test/callers';
 import { clientOf } from '../../../test/rules';
 import { settingsRef } from '../../shared/users';
 
@@ -54,4 +54,24 @@ test('voice needs the subscription, the consent and the toggle', async () => {
   expect(
     await ana.call('suggestFromSpeech', { ...speech, language: 'de', transcript: 'Mango' }),
   ).toContainEqual({ fieldId: 'aromas', value: ['mango'] });
+});
+
+test('a note on a custom grid needs a subscription, though a lapsed one will do', async () => {
+  const body = {
+    drinkName: 'Ale',
+    createdAt: 1,
+    gridId: grid.id,
+    customGrid: JSON.stringify(grid),
+    values: {},
+  };
+  const synced = { ...body, version: 1, deleted: false, updatedAt: 1, syncedAt: serverTimestamp() };
+  const alone = ({ uid }: Caller) => setDoc(doc(clientOf(uid), `users/${uid}/notes/one`), synced);
+  const inFlight = (taster: Caller) =>
+    taster.call('saveFlightNote', { flightId: 'flight-0001', slot: 'A', updatedAt: 1, body });
+
+  const free = await newCaller('Ben');
+  await assertFails(alone(free));
+  await expect(inFlight(free)).rejects.toThrow('needsSubscription');
+  const lapsed = await newCaller('Ana', { ...SUBSCRIBER, premiumUntil: 1 });
+  await Promise.all([alone(lapsed), inFlight(lapsed)]);
 });
