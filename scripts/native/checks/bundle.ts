@@ -1,4 +1,4 @@
-import { readFileSync, statSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { readQuestionFiles } from '../../learn/questionFiles';
 import { OUTPUT, outputOf, PLATFORMS, refuseAny, type Platform } from './tools';
@@ -44,11 +44,11 @@ function checkContents(bundle: string): void {
 
 async function compile(bundle: string): Promise<string> {
   const compiler = HERMES_COMPILERS[`${process.platform}-${process.arch}`];
-  if (!compiler) return 'not compiled, as Hermes ships no compiler for this computer';
-  const bytecode = `${bundle}.hbc`;
-  const args = ['-emit-binary', '-O', '-w', '-out', bytecode, bundle];
+  if (!compiler) return 'bundled, but Hermes ships no compiler for this computer';
+  // Optimising, as a real build does, takes ten times as long.
+  const args = ['-emit-binary', '-O0', '-w', '-out', `${bundle}.hbc`, bundle];
   await outputOf(`node_modules/hermes-compiler/hermesc/${compiler}`, args);
-  return `${(statSync(bytecode).size / 1e6).toFixed(1)} MB of Hermes bytecode`;
+  return 'bundled, and compiled to Hermes bytecode';
 }
 
 /** Makes the release bundle as Gradle and Xcode do, and returns its path. */
