@@ -12,7 +12,7 @@ const storage = {
 };
 const device = {
   regex:
-    '^(expo|@bugsnag/|@notifee/|uuid$|@react-native-(clipboard|community|google-signin|vector-icons)/|react-native-(change-icon|config|device-info|haptic-feedback|linear-gradient|localize|maps|nitro|permissions|quick|share|view-shot|vision-camera))',
+    '^(expo|@bugsnag/|@notifee/|uuid$|@react-native-(clipboard|community|google-signin|vector-icons)/|react-native-(change-icon|config|device-info|haptic-feedback|localize|maps|nitro|permissions|quick|share|view-shot|vision-camera))',
   message: 'Only src/platform imports device libraries.',
 };
 const impure = {
