@@ -7,7 +7,7 @@ export default defineConfig({
   workers: Number(process.env.E2E_WORKERS ?? 2),
   forbidOnly: Boolean(process.env.CI),
   // Generous, as a busy machine is no fault. Speed is measured by `npm run bench`.
-  timeout: 240_000,
+  timeout: process.env.AUDIT ? 900_000 : 240_000,
   expect: { timeout: 25_000 },
   reporter: [['list'], ['json', { outputFile: '.cache/results/e2e.json' }]],
   use: { actionTimeout: 25_000, screenshot: 'only-on-failure', launchOptions: launchOptions() },

@@ -1,4 +1,10 @@
+import { summariseAudit } from '../e2e/support/audit/report';
 import { runEndToEnd } from './stack/endToEnd';
 import { main } from './stack/programs';
 
-main(() => runEndToEnd(process.argv.slice(2)));
+const { AUDIT } = process.env;
+const args = process.argv.slice(2);
+
+main(() =>
+  runEndToEnd(args).finally(() => AUDIT && summariseAudit(AUDIT, { everyTest: args.length === 0 })),
+);

@@ -43,6 +43,11 @@ input,
 textarea {
   outline: none;
 }
+/* Large text, set by inspector.js. */
+[data-scaled] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}
 #root > iframe {
   width: 390px;
   height: min(844px, 100vh - 32px);

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { expect, type Locator, type Page, type Route } from '@playwright/test';
 import { LOOPBACK, portsAt, TEST_OFFSET } from '../../scripts/stack/ports';
+import { auditScreen } from './audit';
 
 export const ORIGIN = `http://${LOOPBACK}:${portsAt(TEST_OFFSET).preview}`;
 
@@ -109,12 +110,14 @@ export class Phone {
     });
   }
 
-  /** Marks a screen or state worth looking at. With `SHOTS=DIR`, saves its picture there. */
+  /** Marks a screen or state worth looking at. `SHOTS=DIR` saves its picture; `AUDIT=DIR` audits it. */
   async shot(name: string) {
-    if (!process.env.SHOTS) return;
+    const { SHOTS, AUDIT } = process.env;
+    if (!SHOTS && !AUDIT) return;
     await this.page.evaluate(() => document.fonts.ready);
     await this.page.waitForTimeout(400);
-    await this.page.screenshot({ path: path.join(process.env.SHOTS, `${name}.png`) });
+    if (SHOTS) await this.page.screenshot({ path: path.join(SHOTS, `${name}.png`) });
+    if (AUDIT) await auditScreen(this.page, name, AUDIT);
   }
 
   private async dropOpenConnections() {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Summary } from '../../../domain/catalogue/tables';
 import { useOpenRecord } from '../../hooks/catalogue/useOpenRecord';
 import { useRecordLabels } from '../../hooks/catalogue/useRecordLabels';
+import { useCramped } from '../../hooks/common/useCramped';
 import { colors, space } from '../../theme';
 import { Text, Touchable } from '../common';
 import { CategoryBadge } from './CategoryBadge';
@@ -34,6 +35,7 @@ export const RecordRow = memo(function RecordRow({
   inset,
 }: Props) {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const open = useOpenRecord();
   const { name, detail, country } = useRecordLabels()(summary);
   const kind = summary.type === 'drink' ? undefined : summary.kind;
@@ -48,18 +50,16 @@ export const RecordRow = memo(function RecordRow({
         onPress={() => (onPress ?? open)(summary)}
         style={styles.body}
       >
-        <KindArt {...artOf(summary)} size={64} />
+        <KindArt {...artOf(summary)} size={cramped ? 44 : 64} />
         <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
-            {name}
-          </Text>
-          {detail ? (
-            <Text variant="secondary" numberOfLines={1}>
-              {detail}
-            </Text>
-          ) : null}
+          <Text variant="strong">{name}</Text>
+          {detail ? <Text variant="secondary">{detail}</Text> : null}
           <View style={styles.tags}>
-            {kind ? <CategoryBadge kind={kind} /> : category && <CategoryBadge category={category} />}
+            {kind ? (
+              <CategoryBadge kind={kind} />
+            ) : (
+              category && <CategoryBadge category={category} />
+            )}
             {country ? <Text variant="caption">{country}</Text> : null}
           </View>
           {children}
@@ -76,10 +76,27 @@ export const RecordRow = memo(function RecordRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderBottomColor: colors.divider },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
   gutters: { paddingHorizontal: space.xl },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+  },
   words: { flex: 1, gap: 2 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, marginTop: 2 },
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    marginTop: 2,
+  },
   value: { maxWidth: '30%', textAlign: 'right' },
 });

@@ -2,6 +2,7 @@ import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { colors, radius, space } from '../../theme';
 import { Button } from './Button';
+import { ButtonRow } from './Columns';
 import { Text } from './Text';
 
 export interface DialogContent {
@@ -34,14 +35,14 @@ export function Dialog({
             </Text>
           ) : null}
         </ScrollView>
-        <View style={styles.buttons}>
+        <ButtonRow>
           {cancelLabel ? (
             <Button
               compact
               variant="neutral"
               label={cancelLabel}
               onPress={() => onAnswer(false)}
-              style={[styles.button, styles.cancel]}
+              style={styles.cancel}
             />
           ) : null}
           <Button
@@ -49,9 +50,8 @@ export function Dialog({
             variant={danger ? 'danger' : 'primary'}
             label={confirmLabel}
             onPress={() => onAnswer(true)}
-            style={styles.button}
           />
-        </View>
+        </ButtonRow>
       </View>
     </View>
   );
@@ -87,7 +87,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   words: { gap: space.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.sm },
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
   cancel: { backgroundColor: colors.border },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/common/useCramped';
 import { Glyph, Icon, type GlyphName } from '../../platform/Icon';
 import { colors, radius, space } from '../../theme';
 import { Text } from './Text';
@@ -16,8 +17,9 @@ interface Props {
 }
 
 export function Hero({ title, subtitle, glyph, art, action, children }: Props) {
+  const cramped = useCramped();
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, cramped && styles.tight]}>
       <View style={styles.art} aria-hidden>
         {art ?? (glyph && <Glyph name={glyph} size={160} color={colors.veil} />)}
       </View>
@@ -26,7 +28,7 @@ export function Hero({ title, subtitle, glyph, art, action, children }: Props) {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="white" style={styles.subtitle}>
+          <Text variant="secondary" color="white" style={!cramped && styles.subtitle}>
             {subtitle}
           </Text>
         ) : null}
@@ -54,6 +56,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
     overflow: 'hidden',
   },
+  tight: { padding: space.lg },
   art: { position: 'absolute', end: -20, bottom: -24, pointerEvents: 'none' },
   words: { gap: space.sm },
   subtitle: { maxWidth: '72%' },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/common/useCramped';
 import { Icon, type IconName } from '../../platform/Icon';
 import { colors, space } from '../../theme';
 import { Text } from './Text';
@@ -38,6 +39,7 @@ export function ListRow({
   role,
   checked,
 }: ListRowProps) {
+  const cramped = useCramped();
   const chevron = onPress && !actions && (
     <Icon name="chevron-forward" size={18} color={colors.muted} />
   );
@@ -48,8 +50,9 @@ export function ListRow({
       <View style={styles.words}>
         <Text color={danger ? 'danger' : 'title'}>{title}</Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {value && cramped ? <Text variant="secondary">{value}</Text> : null}
       </View>
-      {value ? (
+      {value && !cramped ? (
         <Text variant="secondary" style={styles.value}>
           {value}
         </Text>

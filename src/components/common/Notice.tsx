@@ -1,5 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement';
+import { useCramped } from '../../hooks/common/useCramped';
 import { Icon, type IconName } from '../../platform/Icon';
 import { colors, radius, space } from '../../theme';
 import { Button, type ButtonProps } from './Button';
@@ -22,10 +23,11 @@ interface Props {
 
 export function Notice({ message, kind = 'info', action, style }: Props) {
   useAnnouncement(kind === 'info' ? undefined : message);
+  const cramped = useCramped();
   if (!message) return null;
   const { icon, color } = LOOKS[kind];
   return (
-    <View style={[styles.notice, style]}>
+    <View style={[styles.notice, cramped && styles.wrapping, style]}>
       <Icon name={icon} size={20} color={color} />
       <Text
         role={kind === 'error' ? 'alert' : undefined}
@@ -36,7 +38,14 @@ export function Notice({ message, kind = 'info', action, style }: Props) {
       >
         {message}
       </Text>
-      {action && <Button compact variant="text" style={styles.action} {...action} />}
+      {action && (
+        <Button
+          compact
+          variant="text"
+          style={cramped ? styles.actionBelow : styles.action}
+          {...action}
+        />
+      )}
     </View>
   );
 }
@@ -53,5 +62,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.panel,
   },
   message: { flex: 1, paddingVertical: space.md },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  actionBelow: { width: '100%', marginTop: -space.sm },
   action: { maxWidth: '45%', paddingHorizontal: space.xs },
 });

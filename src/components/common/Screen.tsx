@@ -36,7 +36,11 @@ export function Screen({ children, layout = 'padded', footer, scrollRef, ...head
             {children}
           </ScrollView>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View testID="footer" style={styles.footer}>
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

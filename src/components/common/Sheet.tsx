@@ -84,7 +84,11 @@ function OpenSheet({
             {children}
           </ScrollView>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View testID="footer" style={styles.footer}>
+            {footer}
+          </View>
+        ) : null}
       </View>
     </ActionSheet>
   );

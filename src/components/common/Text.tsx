@@ -7,10 +7,13 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
+/** Large text at most doubles. Titles stop at the size that body text reaches, as the system's do. */
+const LARGEST_SIZE = typography.body.fontSize * 2;
+
 export function Text({ variant = 'body', color, centered, style, ...rest }: Props) {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(2, LARGEST_SIZE / typography[variant].fontSize)}
       style={[
         typography[variant],
         color && { color: colors[color] },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/common/useCramped';
 import { Glyph, type GlyphName } from '../../platform/Icon';
 import { colors, radius, space } from '../../theme';
 import { Text } from './Text';
@@ -13,16 +14,17 @@ interface Props {
 }
 
 export function Tile({ title, subtitle, glyph, onPress }: Props) {
+  const cramped = useCramped();
   return (
     <Touchable
       label={subtitle ? `${title}, ${subtitle}` : title}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, cramped ? styles.wide : styles.share]}
     >
       <View style={styles.disc}>
         <Glyph name={glyph} size={24} color={colors.onSelected} />
       </View>
-      <View>
+      <View style={cramped && styles.share}>
         <Text variant="strong">{title}</Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
       </View>
@@ -31,13 +33,15 @@ export function Tile({ title, subtitle, glyph, onPress }: Props) {
 }
 
 export function TileRow({ children }: { children: ReactNode }) {
-  return <View style={styles.row}>{children}</View>;
+  return <View style={useCramped() ? styles.stack : styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.md },
+  stack: { gap: space.md },
+  share: { flex: 1 },
+  wide: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   tile: {
-    flex: 1,
     gap: space.lg,
     padding: space.lg,
     borderRadius: radius.sheet,

@@ -40,18 +40,20 @@ export function InviteCard({ target, title }: { target: CodeTarget; title: strin
           onPress={shareLink.run}
           style={styles.pill}
         />
-        <Button
-          compact
-          label={t(isMine ? 'friends.code.showQr' : 'friends.send.invite')}
-          onPress={isMine ? showQr : () => setInviting(true)}
-          style={[styles.pill, styles.deep]}
-        />
-        <IconButton
-          icon="copy-outline"
-          label={t('common.copy')}
-          onPress={copy.run}
-          style={styles.deep}
-        />
+        <View style={styles.together}>
+          <Button
+            compact
+            label={t(isMine ? 'friends.code.showQr' : 'friends.send.invite')}
+            onPress={isMine ? showQr : () => setInviting(true)}
+            style={[styles.pill, styles.deep]}
+          />
+          <IconButton
+            icon="copy-outline"
+            label={t('common.copy')}
+            onPress={copy.run}
+            style={styles.deep}
+          />
+        </View>
       </View>
       <SendToFriendSheet
         visible={inviting}
@@ -69,6 +71,7 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: space.xs },
   qr: { borderRadius: radius.button, overflow: 'hidden' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.lg },
-  pill: { flexGrow: 1, maxWidth: '100%', borderRadius: radius.round },
+  together: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', gap: space.sm },
+  pill: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', borderRadius: radius.round },
   deep: { borderRadius: radius.round, backgroundColor: colors.selected },
 });

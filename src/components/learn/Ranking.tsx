@@ -37,9 +37,7 @@ export function Ranking({ entries, total, onOpen }: Props) {
           </Text>
         </View>
         <View style={styles.who}>
-          <Text variant="strong" numberOfLines={2}>
-            {name}
-          </Text>
+          <Text variant="strong">{name}</Text>
           {id === uid && (
             <Text variant="caption" color="onSelected">
               {t('learn.you')}

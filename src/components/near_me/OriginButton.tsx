@@ -14,7 +14,7 @@ export function OriginButton({ origin, onPress }: { origin: Origin; onPress(): v
   const place = origin.centre === origin.home ? home : t('nearMe.mapArea');
   return (
     <Touchable label={t('nearMe.changePlace', { place })} onPress={onPress} style={styles.button}>
-      <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
+      <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.15} style={styles.name}>
         {place}
       </Text>
       <Icon name="chevron-down" size={18} color={colors.accent} />

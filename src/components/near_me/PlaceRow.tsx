@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useCramped } from '../../hooks/common/useCramped';
 import type { Listing } from '../../hooks/near_me/useNearby';
 import { Icon } from '../../platform/Icon';
 import { colors, space } from '../../theme';
@@ -16,6 +17,7 @@ interface Props {
 
 export function PlaceRow({ listing, onOpen, style }: Props) {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const { venue, distance, status, saved, visited } = listing;
   const { name, town, kind = 'other' } = venue;
   const marks = [saved && t('nearMe.filter.saved'), visited && t('nearMe.filter.visited')];
@@ -28,6 +30,11 @@ export function PlaceRow({ listing, onOpen, style }: Props) {
     status.detail,
     ...marks,
   ];
+  const howFar = (
+    <Text variant="label" color="accent" style={!cramped && styles.distance}>
+      {distance}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -36,19 +43,18 @@ export function PlaceRow({ listing, onOpen, style }: Props) {
       onPress={() => onOpen(venue.id)}
       style={[styles.row, style]}
     >
-      <KindArt kind={kind} size={64} />
+      <KindArt kind={kind} size={cramped ? 44 : 64} />
       <View style={styles.words}>
         <View style={styles.line}>
-          <Text variant="strong" numberOfLines={2} style={styles.name}>
+          <Text variant="strong" style={styles.name}>
             {name}
           </Text>
-          <Text variant="label" color="accent" style={styles.distance}>
-            {distance}
-          </Text>
+          {!cramped && howFar}
         </View>
         <View style={styles.about}>
           <CategoryBadge kind={kind} />
-          <Text variant="secondary" numberOfLines={1} style={styles.town}>
+          {cramped && howFar}
+          <Text variant="secondary" style={styles.town}>
             {town}
           </Text>
           {saved && <Icon name="heart" size={14} color={colors.accent} />}
@@ -74,6 +80,12 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   name: { flex: 1 },
   distance: { maxWidth: '45%', marginTop: 2, textAlign: 'right' },
-  about: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  about: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: 2,
+  },
   town: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Poured } from '../../../domain/tasting/notes';
+import { useCramped } from '../../hooks/common/useCramped';
 import { space } from '../../theme';
 import { KindArt } from '../catalogue/KindArt';
 import { Text } from '../common';
@@ -16,18 +17,17 @@ interface Props {
 }
 
 export function DrinkLine({ drink, letter, trailing, children }: Props) {
+  const cramped = useCramped();
   return (
     <View style={styles.line}>
-      {letter ? <LetterDisc letter={letter} /> : <KindArt category={drink.category} size={56} />}
+      {letter ? (
+        <LetterDisc letter={letter} />
+      ) : (
+        <KindArt category={drink.category} size={cramped ? 44 : 56} />
+      )}
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={3}>
-          {drink.drinkName}
-        </Text>
-        {drink.producerName ? (
-          <Text variant="secondary" numberOfLines={1}>
-            {drink.producerName}
-          </Text>
-        ) : null}
+        <Text variant="strong">{drink.drinkName}</Text>
+        {drink.producerName ? <Text variant="secondary">{drink.producerName}</Text> : null}
         {children}
       </View>
       {trailing}

@@ -9,6 +9,7 @@ import {
 import type { Note } from '../../../domain/tasting/notes';
 import type { Entries } from '../../../domain/tasting/sync/SyncedCollection';
 import type { Entry } from '../../../domain/tasting/sync/types';
+import { useCramped } from '../../hooks/common/useCramped';
 import { colors, radius, space } from '../../theme';
 import { Avatar, Text, Touchable } from '../common';
 import { LetterDisc } from './LetterDisc';
@@ -50,6 +51,7 @@ interface GlassProps {
 
 function Glass({ slot: { label, drink, writers }, tasters, mine, onPress }: GlassProps) {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const glass = t('tasting.flight.glass', { letter: label });
   const written = t('tasting.flight.written', { done: writers.length, total: tasters });
   const status = !mine?.body
@@ -66,15 +68,15 @@ function Glass({ slot: { label, drink, writers }, tasters, mine, onPress }: Glas
     <Touchable
       label={[glass, drink?.drinkName, written, ...names, status.text].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={styles.glass}
+      style={[styles.glass, cramped && styles.wide]}
     >
       <LetterDisc letter={label} size={72} />
       <View style={styles.names}>
-        <Text variant="strong" centered numberOfLines={3}>
+        <Text variant="strong" centered>
           {drink?.drinkName ?? glass}
         </Text>
         {drink?.producerName ? (
-          <Text variant="secondary" centered numberOfLines={2}>
+          <Text variant="secondary" centered>
             {drink.producerName}
           </Text>
         ) : null}
@@ -110,6 +112,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
+  wide: { width: '100%' },
   names: { flexGrow: 1, alignSelf: 'stretch' },
   writers: {
     minHeight: FACE,

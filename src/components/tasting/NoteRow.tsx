@@ -41,7 +41,7 @@ export const NoteRow = memo(function NoteRow({ note, onOpen, inset }: Props) {
         drink={{ drinkName: title, producerName, category: category ?? categoryOfGrid(gridId) }}
         trailing={score !== undefined && <ScoreBadge score={score} />}
       >
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption">
           {[date, ...aromas.slice(0, AROMAS_SHOWN).map(words.aroma)].join(' · ')}
         </Text>
         {waiting ? <StatusLine {...WAITING_LOOK} text={waiting} /> : null}

@@ -3,7 +3,7 @@ import type { RecordType } from '../../../domain/catalogue/kinds';
 import { SAVE_KINDS_OF, type SaveKind } from '../../../domain/tasting/saves';
 import { useAction } from '../../hooks/common/useAction';
 import { useSaves } from '../../hooks/tasting/useSaves';
-import { Chip, ChipRow } from '../common';
+import { Chip } from '../common';
 
 export const SAVE_ICONS = { liked: 'heart', tasted: 'wine', visited: 'flag' } as const;
 
@@ -12,14 +12,11 @@ interface Props {
   id: string;
 }
 
+/** Chips, for the page's own row of them. */
 export function SaveButtons(record: Props) {
-  return (
-    <ChipRow>
-      {SAVE_KINDS_OF[record.type].map((kind) => (
-        <SaveButton key={kind} kind={kind} {...record} />
-      ))}
-    </ChipRow>
-  );
+  return SAVE_KINDS_OF[record.type].map((kind) => (
+    <SaveButton key={kind} kind={kind} {...record} />
+  ));
 }
 
 function SaveButton({ type, id, kind }: Props & { kind: SaveKind }) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { slotResults, type Flight } from '../../../domain/tasting/flights';
+import { useCramped } from '../../hooks/common/useCramped';
 import { useFormat } from '../../hooks/common/useFormat';
 import { space } from '../../theme';
 import { Card, ProgressBar, Text } from '../common';
@@ -10,6 +11,7 @@ import { ScoreBadge } from './ScoreBadge';
 /** Each drink with everyone's scores, the table's favourite first. */
 export function ScoreTable({ flight }: { flight: Flight }) {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const format = useFormat();
   const ranked = slotResults(flight).sort((a, b) => (b.average ?? -1) - (a.average ?? -1));
   return ranked.map(
@@ -34,12 +36,14 @@ export function ScoreTable({ flight }: { flight: Flight }) {
             ({ uid, name, score }) =>
               score !== null && (
                 <View key={uid} style={styles.line}>
-                  <Text variant="secondary" numberOfLines={1} style={styles.name}>
+                  <Text variant="secondary" style={styles.name}>
                     {name}
                   </Text>
-                  <View style={styles.bar} aria-hidden>
-                    <ProgressBar fraction={score / 100} label={name} />
-                  </View>
+                  {!cramped && (
+                    <View style={styles.bar} aria-hidden>
+                      <ProgressBar fraction={score / 100} label={name} />
+                    </View>
+                  )}
                   <Text variant="label" style={styles.score}>
                     {format.number(score)}
                   </Text>

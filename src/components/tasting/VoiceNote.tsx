@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Suggestion } from '../../../domain/tasting/calls';
 import type { GridField } from '../../../domain/tasting/grids';
 import { fieldForWords } from '../../../domain/tasting/voice/suggestAnswers';
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
 import { useVoiceNote } from '../../hooks/tasting/useVoiceNote';
 import { openAppSettings } from '../../platform/permissions';
-import { space } from '../../theme';
-import { Button, Card, Notice, Section, Text, type ButtonProps } from '../common';
+import { Button, ButtonRow, Card, Notice, Section, Text, type ButtonProps } from '../common';
 import { AnswerView, AromaTags } from './AnswerView';
 
 interface Props {
@@ -70,14 +68,13 @@ export function VoiceNote({ fields, onKeep }: Props) {
           {undecided.map(({ suggestion, name }, index) => (
             <Card key={`${suggestion.fieldId} ${index}`}>
               <AnswerView label={name} answer={suggestion.value} />
-              <View style={styles.buttons}>
+              <ButtonRow>
                 <Button
                   compact
                   variant="neutral"
                   label={t('tasting.voice.drop')}
                   spokenLabel={t('tasting.voice.dropOne', { name })}
                   onPress={() => voice.settle(suggestion)}
-                  style={styles.button}
                 />
                 <Button
                   compact
@@ -87,9 +84,8 @@ export function VoiceNote({ fields, onKeep }: Props) {
                     onKeep(suggestion);
                     voice.settle(suggestion);
                   }}
-                  style={styles.button}
                 />
-              </View>
+              </ButtonRow>
             </Card>
           ))}
         </Section>
@@ -97,8 +93,3 @@ export function VoiceNote({ fields, onKeep }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: space.sm },
-  button: { flex: 1 },
-});

@@ -1,7 +1,15 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button, EmptyState, LoadingState, Notice, Screen, Text } from '../../components/common';
+import {
+  Button,
+  EmptyState,
+  HeaderButton,
+  LoadingState,
+  Notice,
+  Screen,
+  Text,
+} from '../../components/common';
 import { FriendCodeCard } from '../../components/friends/FriendCodeCard';
 import { Viewfinder } from '../../components/friends/Viewfinder';
 import { useAction } from '../../hooks/common/useAction';
@@ -38,9 +46,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
       layout="fixed"
       title={t('friends.scan.title')}
       action={
-        codes.length > 0 && (
-          <Button compact variant="text" label={t('common.done')} onPress={navigation.goBack} />
-        )
+        codes.length > 0 && <HeaderButton label={t('common.done')} onPress={navigation.goBack} />
       }
     >
       {access === 'asking' && <LoadingState />}

@@ -1,8 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { withSuggestion } from '../../../domain/tasting/voice/suggestAnswers';
-import { Button, FormField, Loaded, Notice, Screen, Section } from '../../components/common';
+import {
+  Button,
+  Columns,
+  FormField,
+  HeaderButton,
+  Loaded,
+  Notice,
+  Screen,
+  Section,
+} from '../../components/common';
 import { AnswerField } from '../../components/tasting/AnswerField';
 import { ClosedNote } from '../../components/tasting/ClosedNote';
 import { DrinkField } from '../../components/tasting/DrinkField';
@@ -15,7 +23,6 @@ import { useNoteEditor } from '../../hooks/tasting/useNoteEditor';
 import { useNoteGrid } from '../../hooks/tasting/useNoteGrid';
 import { useNoteSubject, type NoteSubject } from '../../hooks/tasting/useNoteSubject';
 import type { ScreenProps } from '../../navigation/types';
-import { space } from '../../theme';
 
 export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>) {
   const { t } = useTranslation();
@@ -44,14 +51,13 @@ function Editor({ subject }: { subject: NoteSubject }) {
     <>
       <Notice message={closed ? t('tasting.note.late') : undefined} />
       {!glass && <DrinkField control={control} picked={grid.picked} onPick={grid.pick} />}
-      <View style={styles.pair}>
+      <Columns>
         <FormField
           control={control}
           name="score"
           label={t('tasting.note.score')}
           invalid={t('tasting.note.badScore')}
           inputMode="numeric"
-          containerStyle={styles.half}
         />
         <FormField
           control={control}
@@ -59,9 +65,8 @@ function Editor({ subject }: { subject: NoteSubject }) {
           label={t('tasting.note.vintage')}
           invalid={t('tasting.note.badVintage')}
           inputMode="numeric"
-          containerStyle={styles.half}
         />
-      </View>
+      </Columns>
       <Section title={t('tasting.grids.grid')}>
         <GridChoice category={grid.category} custom={grid.custom} onChoose={grid.chooseGrid} />
       </Section>
@@ -90,7 +95,7 @@ function Editor({ subject }: { subject: NoteSubject }) {
     <Screen
       closes
       title={t('tasting.note.title')}
-      action={!locked && <Button compact variant="text" label={t('common.save')} onPress={save} />}
+      action={!locked && <HeaderButton label={t('common.save')} onPress={save} />}
       footer={
         form.formState.errors.values && <Notice kind="error" message={t('tasting.note.tooLong')} />
       }
@@ -113,8 +118,3 @@ function Editor({ subject }: { subject: NoteSubject }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.md },
-  half: { flex: 1 },
-});

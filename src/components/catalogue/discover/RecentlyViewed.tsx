@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Summary } from '../../../../domain/catalogue/tables';
 import { useOpenRecord } from '../../../hooks/catalogue/useOpenRecord';
 import { useRecentlyViewed } from '../../../hooks/catalogue/useRecentlyViewed';
@@ -16,15 +16,20 @@ export function RecentlyViewed() {
   const viewed = useRecentlyViewed();
   const labelsOf = useRecordLabels();
   const open = useOpenRecord();
+  const { fontScale } = useWindowDimensions();
   if (viewed.length === 0) return null;
 
   function renderCard(summary: Summary) {
     const { name } = labelsOf(summary);
     const sort = t(`common.type.${summary.type}`);
     return (
-      <Touchable label={`${name}, ${sort}`} onPress={() => open(summary)} style={styles.card}>
-        <KindArt {...artOf(summary)} size={CARD_SIZE} />
-        <Text variant="label" numberOfLines={2} style={styles.name}>
+      <Touchable
+        label={`${name}, ${sort}`}
+        onPress={() => open(summary)}
+        style={{ width: CARD_SIZE * fontScale }}
+      >
+        <KindArt {...artOf(summary)} size={CARD_SIZE * fontScale} />
+        <Text variant="label" style={styles.name}>
           {name}
         </Text>
         <Text variant="caption">{sort}</Text>
@@ -39,4 +44,4 @@ export function RecentlyViewed() {
   );
 }
 
-const styles = StyleSheet.create({ card: { width: CARD_SIZE }, name: { marginTop: space.sm } });
+const styles = StyleSheet.create({ name: { marginTop: space.sm } });

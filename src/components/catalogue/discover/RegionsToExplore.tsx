@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import type { RegionCount } from '../../../../domain/catalogue/search/browse';
 import { useOpenRecord } from '../../../hooks/catalogue/useOpenRecord';
 import { useFormat } from '../../../hooks/common/useFormat';
@@ -7,10 +7,13 @@ import { artOf, KindArt } from '../KindArt';
 import { PictureCard } from './PictureCard';
 import { Strip } from './Strip';
 
+const CARD_WIDTH = 152;
+
 export function RegionsToExplore({ regions }: { regions: RegionCount[] }) {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpenRecord();
+  const { fontScale } = useWindowDimensions();
   return (
     <Strip
       items={regions}
@@ -22,11 +25,9 @@ export function RegionsToExplore({ regions }: { regions: RegionCount[] }) {
           picture={<KindArt {...artOf(region)} />}
           pictureHeight={100}
           onPress={() => open(region)}
-          style={styles.card}
+          style={{ width: CARD_WIDTH * fontScale }}
         />
       )}
     />
   );
 }
-
-const styles = StyleSheet.create({ card: { width: 152 } });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useCramped } from '../../../hooks/common/useCramped';
 import { Icon } from '../../../platform/Icon';
 import { colors, radius, space } from '../../../theme';
 import { Text, Touchable } from '../../common';
@@ -7,11 +8,12 @@ import { Text, Touchable } from '../../common';
 /** Looks like the field that it opens. */
 export function SearchButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
+  const cramped = useCramped();
   return (
     <Touchable label={t('common.search')} onPress={onPress} style={styles.box}>
       <Icon name="search" size={20} color={colors.muted} />
-      <Text color="muted" numberOfLines={1} style={styles.hint}>
-        {t('search.field')}
+      <Text color="muted" style={styles.hint}>
+        {t(cramped ? 'common.search' : 'search.field')}
       </Text>
     </Touchable>
   );
@@ -23,8 +25,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.button,
     backgroundColor: colors.card,
   },
-  hint: { flex: 1 },
+  hint: { flex: 1, fontSize: 15 },
 });

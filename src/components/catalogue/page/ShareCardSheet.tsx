@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Summary } from '../../../../domain/catalogue/tables';
 import { useShareCard } from '../../../hooks/catalogue/useShareCard';
-import { radius, space } from '../../../theme';
-import { Button, Notice, Sheet } from '../../common';
+import { radius } from '../../../theme';
+import { Button, ButtonRow, Notice, Sheet } from '../../common';
 import { ShareCard } from './ShareCard';
 
 interface Props {
@@ -21,22 +21,20 @@ export function ShareCardSheet({ visible, summary, onClose }: Props) {
   const buttons = (
     <>
       <Notice kind="error" message={share.error} />
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           variant="neutral"
           label={t('catalogue.share.copyLink')}
           // The toast would be hidden under the sheet.
           onPress={() => copyLink().then(onClose)}
-          style={styles.button}
         />
         <Button
           icon="share-outline"
           label={t('common.share')}
           busy={share.busy}
           onPress={share.run}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 
@@ -52,6 +50,4 @@ export function ShareCardSheet({ visible, summary, onClose }: Props) {
 const styles = StyleSheet.create({
   // Rounded outside the card, so that the picture has no transparent corners.
   frame: { borderRadius: radius.sheet, overflow: 'hidden' },
-  buttons: { flexDirection: 'row', gap: space.sm },
-  button: { flex: 1 },
 });

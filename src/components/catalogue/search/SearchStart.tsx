@@ -24,7 +24,7 @@ export function SearchStart({ recentSearches, onSearch, onForget }: Props) {
             {recentSearches.map((query) => (
               <View key={query} style={styles.pill}>
                 <Touchable label={query} onPress={() => onSearch(query)} style={styles.query}>
-                  <Text variant="label" color="body" numberOfLines={1}>
+                  <Text variant="label" color="body">
                     {query}
                   </Text>
                 </Touchable>

@@ -32,11 +32,7 @@ export function AccordionHead({ number, title, summary, open, mark, onPress }: P
       </View>
       <View style={styles.words}>
         <Text variant="strong">{title}</Text>
-        {summary && !open ? (
-          <Text variant="secondary" numberOfLines={2}>
-            {summary}
-          </Text>
-        ) : null}
+        {summary && !open ? <Text variant="secondary">{summary}</Text> : null}
       </View>
       <Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} color={colors.muted} />
     </Touchable>

@@ -8,7 +8,7 @@ import { useCalendarText } from '../../../hooks/curation/useCalendarText';
 import type { RecordControl } from '../../../hooks/curation/useRecordForm';
 import { useHoursText } from '../../../hooks/near_me/useHoursText';
 import { colors, space } from '../../../theme';
-import { Card, Chip, ChipRow, FormField, IconButton, Notice, Text } from '../../common';
+import { Card, Chip, ChipRow, Columns, FormField, IconButton, Notice, Text } from '../../common';
 import { ChipsField, toggled } from './ChipsField';
 import { DateRangeField, NO_DATES } from './DateRangeField';
 
@@ -54,7 +54,7 @@ export function PeriodCard({ control, index, onRemove }: Props) {
           />
         ))}
       </ChipsField>
-      <View style={styles.times}>
+      <Columns>
         {(['open', 'close'] as const).map((end) => (
           <FormField
             key={end}
@@ -64,10 +64,9 @@ export function PeriodCard({ control, index, onRemove }: Props) {
             invalid={t('curation.hours.badTime')}
             keyboardType="numbers-and-punctuation"
             autoCorrect={false}
-            containerStyle={styles.fill}
           />
         ))}
-      </View>
+      </Columns>
       {closesNextDay({ open, close }) && unsure.value !== 'openEnd' && (
         <Notice message={t('curation.hours.nextDay')} />
       )}
@@ -165,6 +164,5 @@ function RemovableCard({
 const styles = StyleSheet.create({
   card: { paddingTop: space.xs, gap: space.sm, backgroundColor: colors.panel },
   head: { flexDirection: 'row', alignItems: 'center', marginEnd: -space.sm },
-  times: { flexDirection: 'row', gap: space.md },
   fill: { flex: 1 },
 });

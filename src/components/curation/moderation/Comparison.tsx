@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../../theme';
-import { Text } from '../../common';
+import { Columns, Text } from '../../common';
 
 interface Props {
   label: string;
@@ -19,7 +19,7 @@ export function Comparison({ label, ...values }: Props) {
       <Text variant="label" color="body">
         {label}
       </Text>
-      <View style={styles.sides}>
+      <Columns>
         {(['present', 'proposed'] as const).map((side) => (
           <View key={side} testID={side} style={[styles.side, styles[side]]}>
             <Text variant="caption" color={side === 'proposed' ? 'onSelected' : 'muted'}>
@@ -33,15 +33,14 @@ export function Comparison({ label, ...values }: Props) {
             ))}
           </View>
         ))}
-      </View>
+      </Columns>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
-  sides: { flexDirection: 'row', gap: space.sm },
-  side: { flex: 1, gap: space.xs, padding: space.sm, borderRadius: radius.input },
+  side: { flexGrow: 1, gap: space.xs, padding: space.sm, borderRadius: radius.input },
   present: { backgroundColor: colors.page },
   proposed: { backgroundColor: colors.selected },
 });

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Ruling } from '../../../hooks/curation/useModeration';
-import { space } from '../../../theme';
-import { Button } from '../../common';
+import { Button, ButtonRow } from '../../common';
 
 export interface CaseProps<Case> {
   filed: Case;
@@ -28,28 +26,21 @@ export function Verdicts({
   const reject = t('curation.moderation.reject');
   const approve = approveLabel ?? t('curation.moderation.approve');
   return (
-    <View style={styles.row}>
+    <ButtonRow>
       <Button
         compact
         variant="outline"
         label={reject}
-        style={styles.button}
         onPress={() => onRule({ ...ruling, verdict: 'rejected', label: reject })}
       />
       <Button
         compact
         label={approve}
         disabled={!canApprove}
-        style={styles.button}
         onPress={() =>
           onRule({ ...ruling, verdict: 'approved', label: approve, consequence, extraStep })
         }
       />
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm },
-  button: { flex: 1 },
-});
