@@ -28,7 +28,7 @@ function countTests() {
   const total = { passed: 0, failed: 0 };
   for (const file of reports) {
     const { stats, numPassedTests, numFailedTests } = JSON.parse(readFileSync(file, 'utf8'));
-    total.passed += numPassedTests ?? stats.expected;
+    total.passed += numPassedTests ?? stats.expected + stats.flaky;
     total.failed += numFailedTests ?? stats.unexpected;
   }
   return total;

@@ -28,7 +28,7 @@ export type ScreenProps<Name extends keyof MemberParams> = NativeStackScreenProp
 >;
 
 export type Screens<Params> = {
-  [Name in keyof Params & keyof MemberParams]?: ComponentType<ScreenProps<Name>>;
+  [Name in keyof Params & keyof MemberParams]: ComponentType<ScreenProps<Name>>;
 };
 
 export type OnboardingParams = {
