@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType } from 'react';
 import { useInboxNotifications } from '../hooks/friends/useInboxNotifications';
 import { useLinking } from './linking';
+import { ownScreenRouter } from './ownScreenRouter';
 import { accountScreens } from './routes/account';
 import { catalogueScreens } from './routes/catalogue';
 import { curationScreens } from './routes/curation';
@@ -43,7 +44,7 @@ export function MemberNavigator() {
       linking={linking}
       onReady={() => setNavigation(container)}
     >
-      <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Navigator UNSTABLE_router={ownScreenRouter} screenOptions={NO_HEADER}>
         {Object.entries(screens).map(([name, screen]) => (
           <Stack.Screen key={name} name={name} component={screen as ComponentType} />
         ))}

@@ -31,7 +31,7 @@ export function useSubmission<Values extends FieldValues, Output>(
     haptics.success();
     toast(sentMessage);
     release();
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
   }
 
   const sending = useAction(() => form.handleSubmit(deliver, onInvalid)(), { inline: true });

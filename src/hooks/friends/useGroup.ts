@@ -53,7 +53,7 @@ export function useGroupActions(groupId: string) {
       const message = t(`friends.group.${how}Warning`);
       if (!(await confirm({ title, message, confirmLabel: title, danger: true }))) return;
       await call(`${how}Group`, { groupId });
-      if (navigation.isFocused()) navigation.goBack();
+      navigation.goBack();
     }),
   };
 }

@@ -26,7 +26,7 @@ export function useReportForm({ id: userId, name }: Person) {
       if (alsoBlock) await call('blockUser', { userId, knownAs: name });
       toast(t('friends.report.sent'));
       release();
-      if (navigation.isFocused()) navigation.goBack();
+      navigation.goBack();
     }),
     { inline: true },
   );

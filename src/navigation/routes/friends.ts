@@ -11,7 +11,8 @@ import type { Screens } from '../types';
 
 export type FriendsParams = {
   AddFriend: { code?: string } | undefined;
-  Scan: undefined;
+  /** `from` is the screen with the field for this kind of code. */
+  Scan: { from: 'JoinRoom' | 'JoinFlight' } | undefined;
   MyCode: undefined;
   InviteQr: CodeTarget & { title: string };
   Group: { id: string };

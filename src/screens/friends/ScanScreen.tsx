@@ -19,7 +19,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { openAppSettings } from '../../platform/permissions';
 import { space } from '../../theme';
 
-export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
+export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   const { t } = useTranslation();
   const { access, active, onUnavailable } = useCameraAccess();
   const { codes, sawForeign, read, resume } = useScans();
@@ -27,12 +27,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const cards = useRef<ScrollView>(null);
   const scrolledFor = useRef(0);
 
-  function typeCode() {
-    // A room's or a flight's screen, underneath, has its own field.
-    const cameFrom = navigation.getState().routes.at(-2)?.name;
-    if (cameFrom === 'JoinRoom' || cameFrom === 'JoinFlight') navigation.goBack();
-    else navigation.replace('AddFriend');
-  }
+  const typeCode = () => navigation.replace(route.params?.from ?? 'AddFriend');
 
   function showNewCard() {
     if (codes.length > scrolledFor.current) cards.current?.scrollToEnd();

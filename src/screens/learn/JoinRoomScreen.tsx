@@ -27,7 +27,7 @@ export function JoinRoomScreen({ route, navigation }: ScreenProps<'JoinRoom'>) {
         variant="neutral"
         icon="scan-outline"
         label={t('friends.scan.title')}
-        onPress={() => navigation.replace('Scan')}
+        onPress={() => navigation.replace('Scan', { from: 'JoinRoom' })}
       />
     </Screen>
   );

@@ -52,7 +52,7 @@ export function JoinFlightScreen({ navigation, route }: ScreenProps<'JoinFlight'
         variant="outline"
         icon="scan"
         label={t('tasting.flight.scan')}
-        onPress={() => navigation.navigate('Scan')}
+        onPress={() => navigation.replace('Scan', { from: 'JoinFlight' })}
       />
     </Screen>
   );

@@ -40,13 +40,17 @@ function allowCamera(status: 'granted' | 'blocked') {
     jest.mocked(ask).mockResolvedValue({ 'ios.permission.CAMERA': status } as never);
 }
 
-async function openScanner(device: object | null = { hasTorch: true }) {
+async function openScanner(device: object | null = { hasTorch: true }, params?: object) {
   jest.mocked(getDefaultCameraDevice).mockResolvedValue(device as never);
   await renderAsync(
     <FeedbackProvider>
       <NavigationContainer ref={navigation}>
         <Stack.Navigator>
-          <Stack.Screen name="Scan" component={ScanScreen as ComponentType} />
+          <Stack.Screen
+            name="Scan"
+            component={ScanScreen as ComponentType}
+            initialParams={params}
+          />
           {['JoinRoom', 'JoinFlight', 'Drink'].map((name) => (
             <Stack.Screen key={name} name={name} component={Blank} />
           ))}
@@ -122,10 +126,11 @@ it('sets the torch only on a running camera that has one', async () => {
   expect(screen.queryByLabelText('Torch')).toBeNull();
 });
 
-it('offers typing where there is no camera', async () => {
-  await openScanner(null);
+it('offers the field that the user came from where there is no camera', async () => {
+  await openScanner(null, { from: 'JoinRoom' });
   expect(screen.getByText('The camera is not available')).toBeTruthy();
-  expect(screen.getByLabelText('Type a code')).toBeTruthy();
+  fireEvent.press(screen.getByLabelText('Type a code'));
+  expect(routes()).toEqual([['JoinRoom', undefined]]);
 });
 
 it('offers Settings when refused, and starts on the way back from there', async () => {
