@@ -7,8 +7,11 @@ export const CODE_LENGTH = { friend: 8, flight: 8, room: 6 } as const;
 export type CodeKind = keyof typeof CODE_LENGTH;
 
 const MAX_TYPED_LENGTH = 64;
-// Spaces, invisible marks, every dash, and the long-vowel mark that a Japanese dash key types.
-const SEPARATORS = /[\s\p{Cf}\p{Pd}_.\u2212\u30fc]/gu;
+// Spaces, invisible marks, quotes, every dash, and the long-vowel mark of a Japanese dash key.
+const SEPARATORS = /[\s\p{Cf}\p{Pd}\p{Pi}\p{Pf}\p{Ps}\p{Pe}"'*_.,\u2212\u3002\u30fc]/gu;
+// The Cyrillic and Greek capitals that look like Latin ones, and those.
+const LOOK_ALIKES = 'АВЕКМНОРСТУХΑΒΕΖΗΙΚΜΝΟΡΤΥΧ';
+const THEIR_LATIN = 'ABEKMHOPCTYXABEZHIKMNOPTYX';
 
 export const isCodeKind = (kind: string): kind is CodeKind =>
   Object.keys(CODE_LENGTH).includes(kind);
@@ -25,13 +28,14 @@ const isCode = (kind: CodeKind, text: string) =>
 /** A code exactly as it is stored. */
 export const codeSchema = (kind: CodeKind) => z.string().refine((text) => isCode(kind, text));
 
-/** A code as people type it: any case or width, with spaces or dashes, O for 0, I or L for 1. */
+/** A code as people type it: any case, width or keyboard, with dashes, O for 0, I or L for 1. */
 export function readCode(kind: CodeKind, typed: string): string | undefined {
   if (typed.length > MAX_TYPED_LENGTH) return undefined;
   const code = typed
     .normalize('NFKC')
     .toUpperCase()
     .replace(SEPARATORS, '')
+    .replace(/[\u0391-\u0425]/g, (letter) => THEIR_LATIN[LOOK_ALIKES.indexOf(letter)] ?? letter)
     .replace(/O/g, '0')
     .replace(/[IİL]/g, '1');
   return isCode(kind, code) ? code : undefined;

@@ -32,10 +32,13 @@ export const MAX_MESSAGE_LENGTH = 4000;
 export const documentIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
 
 export const APP_ROOT = `${APP_SCHEME}://`;
-const PATH = /^\/?([a-z]+)\/([\w-]+)[/.,;:!)\]]*(?:[?#&]\S*)?$/i;
+const PATH = /^\/?([a-z]+)\/([\w-]+)[^\w?#&%-]*(?:[?#&%].*)?$/i;
 const WEB_SCHEME = /^https?:\/\//i;
-// Ends with the id, so the full stop, bracket or word that follows a link is left out.
-const LINK_IN_MESSAGE = new RegExp(`(?:https?://[\\w.:-]+/|${APP_ROOT})[a-z]+/[\\w-]+`, 'gi');
+// From the host, as some apps drop the scheme, to the id, without the full stop or word after it.
+const LINK_IN_MESSAGE = new RegExp(
+  `(?:${APP_ROOT}|\\w[\\w.-]{0,252}(?::\\d+)?/)[a-z]+/[\\w-]+`,
+  'gi',
+);
 
 function readId(kind: LinkKind, text: string): string | undefined {
   if (isCodeKind(kind)) return readCode(kind, text);

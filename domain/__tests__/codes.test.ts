@@ -8,10 +8,16 @@ describe('readCode', () => {
     ['k7m2–q9xd', 'K7M2Q9XD'],
     ['Ｋ７Ｍ２ー　ｑ９ｘｄ', 'K7M2Q9XD'],
     ['\u200eK7M2\u00a0Q9XD\u200b', 'K7M2Q9XD'],
+    ['к7м2 Q9хD', 'K7M2Q9XD'],
+    ['авек мнор', 'ABEKMH0P'],
+    ['СТУХ ΖΙΝΥ', 'CTYXZ1NY'],
+    ['ΑΒΕΗ ΚΜΟΡ', 'ABEHKM0P'],
+    ['„K7M2 Q9XD“,', 'K7M2Q9XD'],
+    ['「K7M2 Q9XD」。', 'K7M2Q9XD'],
     ['oOiI lLıİ', '00111111'],
   ])('reads %j', (typed, code) => expect(readCode('friend', typed)).toBe(code));
 
-  it.each(['', 'K7M2Q9X', 'K7M2Q9XDD', 'K7M2Q9XU', 'K7M2/9XD'])('refuses %j', (typed) =>
+  it.each(['', 'K7M2Q9X', 'K7M2Q9XDD', 'K7M2Q9XU', 'K7M2/9XD', 'K7M2Q9XД'])('refuses %j', (typed) =>
     expect(readCode('friend', typed)).toBeUndefined(),
   );
 

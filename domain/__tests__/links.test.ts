@@ -30,6 +30,10 @@ describe('parseLink', () => {
     `${origin}/friend/k7m2-q9xd#top`,
     `${origin}/friend/K7M2%20Q9XD).`,
     `${origin}/friend/K7M2Q9XD&utm_source=x`,
+    `${origin}/friend/K7M2Q9XD%E3%80%82`,
+    `${origin}/friend/K7M2Q9XD%3Figshid=1`,
+    `${origin}/friend/K7M2Q9XD”>`,
+    `${origin}/friend/K7M2Q9XD?utm_campaign=wine night`,
     'http://links.example.com/friend/K7M2Q9XD',
     'HTTPS://LINKS.EXAMPLE.COM/FRIEND/K7M2Q9XD',
     ' winebeerguide://friend/K7M2Q9XD\n',
@@ -73,6 +77,7 @@ describe('readCodeOrLink', () => {
   it.each([
     'k7m2 q9xd',
     'links.example.com/friend/K7M2Q9XD',
+    'Add me:links.example.com/friend/K7M2Q9XD, see you!',
     `Add me (${origin}/friend/K7M2Q9XD).`,
     `追加してね${origin}/friend/K7M2Q9XDよろしく`,
     `See https://other.example/friend/AAAAAAAA and ${origin}/drink/ale, then ${origin}/friend/K7M2Q9XD?x=1`,
@@ -85,6 +90,11 @@ describe('readCodeOrLink', () => {
       kind: 'room',
       id: 'AB12CD',
     });
+  });
+
+  it('does not take a host that only ends like ours', () => {
+    const message = 'See https://not-links.example.com/friend/K7M2Q9XD';
+    expect(readCodeOrLink('friend', message, origin)).toBeUndefined();
   });
 
   it('does not take a word of a message for a code', () => {
