@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { formatCode } from '../../domain/codes';
 import { flightsOf } from '../../functions/src/tasting/flightStore';
-import { expect, newPerson, test, type Person, type Phone } from '../support/phones';
+import { test } from '../friends/camera';
+import { expect, newPerson, type Person, type Phone } from '../support/phones';
 
 const DRINKS = ['Quokka Riesling', 'Quokka Chenin', 'Quokka Stout'];
 
@@ -14,9 +15,13 @@ async function score(phone: Phone, letter: string, points: string) {
 }
 
 test('@check8 @tasting a blind flight shows a guest only letters until the host reveals it', async ({
+  camera,
   newPhone,
 }) => {
-  const [host, guest] = await Promise.all([newPhone({ name: 'Ana' }), newPhone({ name: 'Ben' })]);
+  const [host, guest] = await Promise.all([
+    newPhone({ name: 'Ana' }),
+    newPhone({ name: 'Ben', ...camera.device }),
+  ]);
   await host.tab('Taste');
   await host.tap('Start flight');
   await host.fill('Name', 'Friday night');
@@ -48,6 +53,15 @@ test('@check8 @tasting a blind flight shows a guest only letters until the host 
   await guest.tap('Continue');
   await guest.see(/Hosted by Ana/);
   await guest.shot('tasting-join-invitation');
+  await guest.tap('Back');
+
+  await host.tap('Show QR');
+  await host.see('Share picture');
+  await host.shot('tasting-flight-qr');
+  camera.pointAt(await host.page.screenshot());
+  await host.tap('Back');
+  await guest.tap('Join a flight');
+  await guest.tap('Scan a QR code');
   await guest.tap('Join');
   await expect(guest.text(/^Glass .$/)).toHaveText(['Glass A', 'Glass B', 'Glass C']);
   await score(guest, 'A', '90');
@@ -56,6 +70,10 @@ test('@check8 @tasting a blind flight shows a guest only letters until the host 
   await host.tap('Mat');
   await score(host, 'A', '85');
   await guest.see('Written: 2 of 2');
+  await guest.tap(/^Glass B/);
+  await guest.fill('Score (0–100)', '70');
+  await guest.tap('Close');
+  await expect(guest.control(/^Glass B.*Draft$/)).toBeVisible();
   await guest.shot('tasting-mat-blind');
 
   const onGuestsPhone = (await guest.page.content()) + (await guest.everythingStored());

@@ -38,6 +38,20 @@ test('@check10 @tasting a note written offline survives the app being killed, an
     await expect(one.control(/Score 93$/)).toBeVisible();
   });
 
+  await test.step('an open note takes in the other phone’s edit, and syncs after a dead spot', async () => {
+    await one.tap(/^Cellar Grüner/);
+    await two.tap(/^Cellar Grüner/);
+    await two.fill('Vintage', '2022');
+    await two.tap('Save');
+    await expect(one.field('Vintage')).toHaveValue('2022');
+    await one.loseSignal();
+    await one.fill('Score (0–100)', '95');
+    await one.tap('Save');
+    await one.see('Waiting to sync');
+    await one.goOnline();
+    await expect(two.control(/2022.*Score 95$/)).toBeVisible();
+  });
+
   await test.step('a deletion from a phone whose clock is a month slow still counts', async () => {
     await one.page.clock.setSystemTime(Date.now() - 30 * DAY);
     await one.tap(/^Cellar Grüner/);

@@ -10,12 +10,25 @@ import type { Note } from '../../../domain/tasting/notes';
 import type { Entries } from '../../../domain/tasting/sync/SyncedCollection';
 import type { Entry } from '../../../domain/tasting/sync/types';
 import { useCramped } from '../../hooks/common/useCramped';
+import { useDrafts } from '../../hooks/tasting/useDrafts';
 import { colors, radius, space } from '../../theme';
 import { Avatar, Text, Touchable } from '../common';
 import { LetterDisc } from './LetterDisc';
 import { StatusLine, WAITING_LOOK } from './StatusLine';
 
 const FACES_SHOWN = 4;
+
+const PROGRESS = {
+  none: { icon: 'create-outline', color: 'accent', words: 'tasting.note.write' },
+  draft: { icon: 'create-outline', color: 'warning', words: 'tasting.note.draft' },
+  waiting: { ...WAITING_LOOK, words: 'tasting.note.waiting' },
+  done: { icon: 'checkmark-circle', color: 'success', words: 'tasting.flight.noteDone' },
+} as const;
+
+function progressOf(mine: Entry<Note> | undefined) {
+  if (!mine?.body) return 'none';
+  return mine.waiting ? 'waiting' : 'done';
+}
 
 interface Props {
   flight: Flight;
@@ -24,6 +37,7 @@ interface Props {
 }
 
 export function Mat({ flight, myNotes, onOpen }: Props) {
+  const { drafts } = useDrafts();
   return (
     <View style={styles.mat}>
       {slotResults(flight).map((slot) => {
@@ -33,7 +47,7 @@ export function Mat({ flight, myNotes, onOpen }: Props) {
             key={slot.label}
             slot={slot}
             tasters={flight.memberIds.length}
-            mine={myNotes?.get(noteId)}
+            progress={drafts[noteId] ? 'draft' : progressOf(myNotes?.get(noteId))}
             onPress={() => onOpen(noteId)}
           />
         );
@@ -45,24 +59,17 @@ export function Mat({ flight, myNotes, onOpen }: Props) {
 interface GlassProps {
   slot: SlotResult;
   tasters: number;
-  mine?: Entry<Note>;
+  progress: keyof typeof PROGRESS;
   onPress: () => void;
 }
 
-function Glass({ slot: { label, drink, writers }, tasters, mine, onPress }: GlassProps) {
+function Glass({ slot: { label, drink, writers }, tasters, progress, onPress }: GlassProps) {
   const { t } = useTranslation();
   const cramped = useCramped();
   const glass = t('tasting.flight.glass', { letter: label });
   const written = t('tasting.flight.written', { done: writers.length, total: tasters });
-  const status = !mine?.body
-    ? ({ icon: 'create-outline', color: 'accent', text: t('tasting.note.write') } as const)
-    : mine.waiting
-      ? { ...WAITING_LOOK, text: t('tasting.note.waiting') }
-      : ({
-          icon: 'checkmark-circle',
-          color: 'success',
-          text: t('tasting.flight.noteDone'),
-        } as const);
+  const { words, ...look } = PROGRESS[progress];
+  const status = { ...look, text: t(words) };
   const names = writers.map(({ name }) => name);
   return (
     <Touchable

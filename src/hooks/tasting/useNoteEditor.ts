@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { noteFormSchema, noteOf, type CheckedForm } from '../../../domain/tasting/noteForm';
@@ -39,6 +39,13 @@ export function useNoteEditor(subject: NoteSubject) {
       },
     });
   }, [form, noteId, setDraft, startedFrom, untouched]);
+
+  // An edit from another phone shows while nothing is typed here, so the next one builds on it.
+  const showLatest = useEffectEvent(() => {
+    if (saved && !subject.draft && JSON.stringify(form.getValues()) !== untouched)
+      form.reset(subject.untouched);
+  });
+  useEffect(() => showLatest(), [untouched]);
 
   const save = useAction(async (checked: CheckedForm) => {
     // Saving a note that was only looked at must not undo an edit made on another phone.
