@@ -55,12 +55,17 @@ test('name, AI consent, units and icon are changed and kept @account', async ({ 
     .toMatchObject({ units: 'mi', iconVariant: 'seasonal', aiVoiceOn: true });
 });
 
-test('data is exported, and deleting the account clears both phones @account', async ({
+test('data is exported, and deleting the account clears every phone @account', async ({
   newPhone,
 }) => {
   const phone = await newPhone({ name: 'Leaver' });
   const { uid, email } = phone.person;
-  const second = await newPhone({ person: phone.person });
+  const [second, switchedOff] = await Promise.all([
+    newPhone({ person: phone.person }),
+    newPhone({ person: phone.person }),
+  ]);
+  await expect.poll(() => switchedOff.everythingStored()).toContain(`user-${uid}`);
+  await switchedOff.page.goto('about:blank');
   await openSettings(phone);
   const [download] = await Promise.all([
     phone.page.waitForEvent('download'),
@@ -80,7 +85,8 @@ test('data is exported, and deleting the account clears both phones @account', a
   await phone.answer('Delete');
   await phone.see('Your account has been deleted.');
 
-  for (const each of [phone, second]) {
+  await switchedOff.restart();
+  for (const each of [phone, second, switchedOff]) {
     await each.see('Get started');
     await expect.poll(() => each.everythingStored()).not.toContain(uid);
   }

@@ -9,6 +9,8 @@ import {
   signInWithEmailAndPassword,
 } from 'firebase/auth';
 import { Refusal } from '../../domain/calls/refusal';
+import { config } from '../platform/config';
+import { authStore } from '../storage/stores';
 import { rethrowTranslated, translateError } from './errors';
 import { auth } from './firebase';
 
@@ -18,6 +20,7 @@ export interface SignIn {
   hasPassword: boolean;
   /** The name that Google knows the person by. */
   suggestedName: string | null;
+  refreshToken: string;
 }
 
 export function watchSignIn(listener: (signIn: SignIn | undefined) => void): () => void {
@@ -29,6 +32,7 @@ export function watchSignIn(listener: (signIn: SignIn | undefined) => void): () 
             email: user.email,
             hasPassword: user.providerData.some(({ providerId }) => providerId === 'password'),
             suggestedName: user.displayName,
+            refreshToken: user.refreshToken,
           }
         : undefined,
     ),
@@ -66,4 +70,22 @@ export async function signInAgain(
   await reauthenticateWithCredential(user, credential).catch(rethrowTranslated);
 }
 
-export const endSignIn = () => auth.signOut();
+/** On a weak signal the SDK can take a minute to forget a sign-in, which a restart would bring back. */
+export const endSignIn = () => Promise.all([authStore.clear(), auth.signOut()]);
+
+/**
+ * The SDK reports a deleted account and a changed password alike. Firebase's token service tells
+ * them apart. Rejects when that cannot be reached.
+ */
+export async function wasDeleted(refreshToken: string): Promise<boolean> {
+  const { emulators } = config;
+  const root = emulators ? `http://${emulators.host}:${emulators.authPort}/` : 'https://';
+  const { tokenApiHost, apiKey } = auth.config;
+  const response = await fetch(`${root}${tokenApiHost}/v1/token?key=${apiKey}`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
+    body: `grant_type=refresh_token&refresh_token=${encodeURIComponent(refreshToken)}`,
+  });
+  const { error } = (await response.json()) as { error?: { message: string } };
+  return error?.message === (emulators ? 'INVALID_REFRESH_TOKEN' : 'USER_NOT_FOUND');
+}

@@ -1,11 +1,12 @@
 import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
 import type { z } from 'zod';
-import { Refusal } from '../../domain/calls/refusal';
+import { reasonOf, Refusal } from '../../domain/calls/refusal';
 import { FLIGHT_LIMITS, glassOf, type Flight } from '../../domain/tasting/flights';
 import type { Grid } from '../../domain/tasting/grids';
 import { noteSchema, type Note } from '../../domain/tasting/notes';
 import { saveSchema } from '../../domain/tasting/saves';
 import type { Remote } from '../../domain/tasting/sync/types';
+import { reportError } from '../platform/crashReports';
 import { call } from './call';
 import { rethrowTranslated } from './errors';
 import { db } from './firebase';
@@ -17,6 +18,13 @@ export interface WatchedRemote<Body> extends Remote<Body> {
   watch(onChange: () => void, onDropped: () => void): () => void;
 }
 
+/** What the server will not or cannot take waits in the outbox, without holding up the rest. */
+function leaveWaiting(error: unknown): [] {
+  if (reasonOf(error) === 'common.errors.offline') throw error;
+  if (!(error instanceof Refusal)) reportError(error);
+  return [];
+}
+
 function remoteOf<Body extends object>(
   uid: string,
   name: string,
@@ -25,19 +33,13 @@ function remoteOf<Body extends object>(
   const { push, pull, watch } = syncedDocuments(collection(db, 'users', uid, name), schema);
   return {
     now: serverTime,
-    push: (version) => push(version).catch(rethrowTranslated),
+    push: (version) => push(version).catch(rethrowTranslated).catch(leaveWaiting),
     pull: (after) => pull(after).catch(rethrowTranslated),
     watch,
   };
 }
 
 export const remoteSaves = (uid: string) => remoteOf(uid, 'saves', saveSchema);
-
-/** A refused note waits in the outbox, without holding up the notes behind it. */
-function leaveWaiting(error: unknown): [] {
-  if (error instanceof Refusal && error.reason !== 'common.errors.offline') return [];
-  throw error;
-}
 
 /** A flight's note goes through the server, which also marks it on the mat. */
 export function remoteNotes(uid: string): WatchedRemote<Note> {

@@ -1,9 +1,11 @@
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { watchAccount, watchProfile } from '../api/account';
 import { endSignIn, watchSignIn, type SignIn } from '../api/signIn';
+import { useMissedDeletion } from '../hooks/account/useMissedDeletion';
 import { useSignUpProgress } from '../hooks/account/useSignUpProgress';
-import type { Remote } from '../hooks/common/remote';
+import { isCutOff, type Remote } from '../hooks/common/remote';
 import { useLive } from '../hooks/common/useLive';
+import { useSignalSearch } from '../hooks/common/useSignalSearch';
 import { useStored } from '../hooks/common/useStored';
 import { reportError } from '../platform/crashReports';
 import { signOutOfGoogle } from '../platform/googleSignIn';
@@ -40,6 +42,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   const signIn = firebase?.signIn;
   const uid = signIn?.uid;
   const accountWatch = useLive(useMemo(() => (uid ? watchAccount(uid) : undefined), [uid]));
+  useSignalSearch(isCutOff(accountWatch));
   const account = accountWatch.value;
   const mayReadProfile = account?.suspended === false;
   const liveName = useLive(
@@ -89,6 +92,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (deletedUid) eraseFromPhone(deletedUid).catch(reportError);
   }, [deletedUid, eraseFromPhone]);
+  useMissedDeletion(firebase);
 
   const session = useMemo(() => {
     function describe(): SessionState {

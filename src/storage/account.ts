@@ -15,6 +15,13 @@ export type Member = z.infer<typeof memberSchema>;
 /** Who was last signed in, so that the app opens without waiting for the network. */
 export const storedMember = storedValue('member', 1, memberSchema);
 
+/** Outlives Firebase's own record, to ask why a sign-in ended. Signing out removes it. */
+export const storedLastSignIn = storedValue(
+  'lastSignIn',
+  1,
+  z.object({ uid: z.string(), refreshToken: z.string() }),
+);
+
 const signUpSchema = z.object({
   age: ageDetailsSchema.optional(),
   refusedOn: z.string().optional(),

@@ -2,7 +2,7 @@ import { createAsyncStorage, type AsyncStorage } from '@react-native-async-stora
 
 export type Store = AsyncStorage;
 
-/** Firebase's own record of the sign-in. */
+/** The sign-in's tokens. Signing out clears it. */
 export const authStore = createAsyncStorage('auth');
 /** What belongs to the phone and to no account. */
 export const deviceStore = createAsyncStorage('device');

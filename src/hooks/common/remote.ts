@@ -10,6 +10,9 @@ export type RemoteState<Value> =
 /** Something from the server, as a screen sees it. */
 export type Remote<Value> = RemoteState<Value> & { retry(): void };
 
+export const isCutOff = (state: RemoteState<unknown>) =>
+  state.status === 'offline' || (state.status === 'ready' && state.stale);
+
 /** What to tell the user. A failure that nobody foresaw is also reported. */
 export function explain(error: unknown): Reason {
   if (!(error instanceof Refusal)) reportError(error);

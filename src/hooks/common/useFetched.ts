@@ -1,10 +1,11 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useOnline } from '../../context/ConnectivityContext';
-import { explain, type Remote, type RemoteState } from './remote';
+import { explain, isCutOff, type Remote, type RemoteState } from './remote';
+import { useRetries } from './useRetries';
 
 /**
- * Asks the server once, again on `retry`, and by itself when the connection returns after a
- * failure. A value stays on show while it is refreshed. Memoise `load`.
+ * Asks the server until it answers, also through a signal too weak to count as offline, and again
+ * on `retry`. A value stays on show while it is refreshed. Memoise `load`.
  */
 export function useFetched<Value>(load: () => Promise<Value>): Remote<Value> {
   const online = useOnline();
@@ -37,6 +38,8 @@ export function useFetched<Value>(load: () => Promise<Value>): Remote<Value> {
   }, []);
 
   const state = result?.from === load ? result.state : undefined;
+  useRetries(state && isCutOff(state) ? state : undefined, () => setAttempt((count) => count + 1));
+
   const [wasOnline, setWasOnline] = useState(online);
   if (online !== wasOnline) {
     setWasOnline(online);

@@ -10,7 +10,6 @@ import { storedChoices } from '../../storage/learn';
 import { userStore } from '../../storage/stores';
 import { useFetched } from '../common/useFetched';
 import { useStored } from '../common/useStored';
-import { useDelivery } from './useDelivery';
 
 const MARKING_TIMEOUT = 10 * SECOND;
 const NO_CHOICES: Choice[] = [];
@@ -37,7 +36,7 @@ function useUnmarkedChoice(attemptId: string) {
 
   // One left in another quiz, such as yesterday's daily, is sent along too.
   const leftOver = choices.find((choice) => choice.attemptId !== attemptId);
-  useDelivery(
+  useFetched(
     useCallback(async () => {
       if (!leftOver) return;
       await call('answerQuestion', leftOver).catch((error: unknown) => {
@@ -75,7 +74,7 @@ export function useAttempt(started: Play) {
   const { endsAt, timeUp } = useExamClock(started.msLeft);
   const mustHandIn = timeUp && loaded && !unmarked && !play.finished;
 
-  const delivery = useDelivery(
+  const delivery = useFetched(
     useCallback(async () => {
       if (unmarked) {
         const marked = await call('answerQuestion', unmarked, MARKING_TIMEOUT);

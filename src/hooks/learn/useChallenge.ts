@@ -11,9 +11,9 @@ import { useAccount } from '../../context/AccountContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { newId } from '../../platform/ids';
 import { useAction } from '../common/useAction';
+import { useFetched } from '../common/useFetched';
 import { useLive } from '../common/useLive';
 import { useNow } from '../common/useNow';
-import { useDelivery } from './useDelivery';
 import { useOwn } from './useOwn';
 
 export const useChallenges = () => useOwn(watchChallenges);
@@ -29,7 +29,7 @@ export function useChallenge(challengeId: string) {
 
   // Asked again at each tick, in case this phone's clock runs ahead of the server's.
   const overdueAt = value?.state === 'open' && now >= value.deadline ? now : undefined;
-  useDelivery(
+  useFetched(
     useCallback(async () => {
       if (overdueAt) await call('settleChallenge', { challengeId });
     }, [challengeId, overdueAt]),
