@@ -86,6 +86,7 @@ const TABLE: Row[] = [
     'dailyQuizzes',
     'codes',
     'flightSecrets',
+    'flightGates',
     'rateLimits',
     'deletions',
     'sweeps',

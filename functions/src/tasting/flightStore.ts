@@ -9,10 +9,25 @@ import { userRef } from '../shared/users';
 
 export const flights = db.collection('flights');
 export const secretRef = (flightId: string) => db.collection('flightSecrets').doc(flightId);
+export const gateRef = (flightId: string) => db.collection('flightGates').doc(flightId);
 export const noteRef = (uid: string, id: string) => userRef(uid).collection('notes').doc(id);
 
 export async function readFlight(transaction: Transaction, flightId: string) {
   return (await transaction.get(flights.doc(flightId))).data() as Flight | undefined;
+}
+
+/**
+ * A whole table joins or saves at once, and transactions that each locked the flight would time
+ * out. So these hold its gate, which they can share, and write only the caller's own fields.
+ */
+export async function readFlightAsTaster(transaction: Transaction, flightId: string) {
+  await transaction.get(gateRef(flightId));
+  return (await flights.doc(flightId).get()).data() as Flight | undefined;
+}
+
+/** For a change of state or a removal: no `readFlightAsTaster` can straddle this transaction. */
+export function excludeTasters(transaction: Transaction, flightId: string): void {
+  transaction.set(gateRef(flightId), { version: 1, changedAt: FieldValue.serverTimestamp() });
 }
 
 export async function readHostedFlight(transaction: Transaction, flightId: string, uid: string) {

@@ -16,7 +16,14 @@ import { issueCode } from '../shared/codes';
 import type { CallContext } from '../shared/feature';
 import { db } from '../shared/firebase';
 import { readDisplayName } from '../shared/users';
-import { flights, readFlight, readHostedFlight, rewriteNotes, secretRef } from './flightStore';
+import {
+  excludeTasters,
+  flights,
+  readFlight,
+  readHostedFlight,
+  rewriteNotes,
+  secretRef,
+} from './flightStore';
 
 export async function createFlight(
   { flightId, name, blind, drinks }: CheckedInput<'createFlight'>,
@@ -69,6 +76,7 @@ async function advance(transaction: Transaction, flight: Flight): Promise<void> 
     if (taster) taster.marks[slot] = markFor(flight, note);
     return { ...note, ...glassFacts(flight, slot) };
   });
+  excludeTasters(transaction, flight.id);
   transaction.set(flights.doc(flight.id), flight);
 }
 

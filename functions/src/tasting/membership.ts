@@ -1,4 +1,4 @@
-import { FieldPath, type Transaction } from 'firebase-admin/firestore';
+import { FieldPath, FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { CheckedInput } from '../../../domain/calls';
 import { Refusal } from '../../../domain/calls/refusal';
 import type { FlightInvitation } from '../../../domain/tasting/calls';
@@ -9,11 +9,20 @@ import { codeRef, lookUpCode } from '../shared/codes';
 import type { CallContext } from '../shared/feature';
 import { db } from '../shared/firebase';
 import { readDisplayName } from '../shared/users';
-import { flights, flightsOf, readFlight, rewriteNotes, secretRef } from './flightStore';
+import {
+  excludeTasters,
+  flights,
+  flightsOf,
+  gateRef,
+  readFlight,
+  readFlightAsTaster,
+  rewriteNotes,
+  secretRef,
+} from './flightStore';
 
 async function readJoinable(transaction: Transaction, code: string, uid: string): Promise<Flight> {
   const flightId = await lookUpCode('flight', code);
-  const flight = flightId ? await readFlight(transaction, flightId) : undefined;
+  const flight = flightId ? await readFlightAsTaster(transaction, flightId) : undefined;
   // A blocked person is told no more than someone who mistyped the code.
   if (!flight || (await isBlocked(uid, flight.hostId, transaction)))
     throw new Refusal('tasting.errors.flightNotFound');
@@ -42,17 +51,22 @@ export async function previewFlight(
 }
 
 export async function joinFlight({ code }: CheckedInput<'joinFlight'>, { uid }: CallContext) {
-  return db.runTransaction(async (transaction) => {
+  const flightId = await db.runTransaction(async (transaction) => {
     const name = await readDisplayName(uid, transaction);
-    const { id, memberIds, tasters } = await readJoinable(transaction, code, uid);
+    const { id, memberIds } = await readJoinable(transaction, code, uid);
     if (!memberIds.includes(uid)) {
       transaction.update(flights.doc(id), {
-        memberIds: [...memberIds, uid],
-        tasters: { ...tasters, [uid]: { name, marks: {} } },
+        memberIds: FieldValue.arrayUnion(uid),
+        [`tasters.${uid}`]: { name, marks: {} },
       });
     }
-    return { flightId: id };
+    return id;
   });
+  // Whoever lost a race for the last seat is taken back out.
+  const seated: string[] = (await flights.doc(flightId).get()).get('memberIds') ?? [];
+  if (seated.indexOf(uid) < FLIGHT_LIMITS.tasters) return { flightId };
+  await removeTaster(flightId, uid);
+  throw new Refusal('tasting.errors.flightFull');
 }
 
 /** Their notes become personal ones. A flight ends with its host, and everyone keeps their notes. */
@@ -69,9 +83,11 @@ async function removeTaster(flightId: string, uid: string): Promise<void> {
       transaction
         .delete(flights.doc(flightId))
         .delete(secretRef(flightId))
+        .delete(gateRef(flightId))
         .delete(codeRef('flight', flight.code));
       return flight.code;
     }
+    excludeTasters(transaction, flightId);
     const { [uid]: _gone, ...tasters } = flight.tasters;
     transaction.update(flights.doc(flightId), {
       tasters,

@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import type { CheckedInput } from '../../../domain/calls';
 import { Refusal } from '../../../domain/calls/refusal';
 import { flightNoteId, glassFacts, markFor } from '../../../domain/tasting/flights';
@@ -7,7 +8,7 @@ import { MINUTE } from '../../../domain/time';
 import type { CallContext } from '../shared/feature';
 import { db } from '../shared/firebase';
 import { holdAccount } from '../shared/users';
-import { flights, noteIn, noteRef, readFlight, writeNote } from './flightStore';
+import { flights, noteIn, noteRef, readFlightAsTaster, writeNote } from './flightStore';
 
 /** As in the rules for personal notes. */
 const CLOCK_TOLERANCE = 5 * MINUTE;
@@ -25,7 +26,6 @@ export async function saveFlightNote(
 
   return db.runTransaction(async (transaction) => {
     await holdAccount(transaction, uid);
-    const flight = await readFlight(transaction, flightId);
     const held = noteIn(await transaction.get(noteRef(uid, id)));
     if (held && held.updatedAt >= updatedAt) return [held];
     const store = (storedId: string, note: Note | null) => {
@@ -34,6 +34,7 @@ export async function saveFlightNote(
       return version;
     };
 
+    const flight = await readFlightAsTaster(transaction, flightId);
     const taster = flight?.slots.some(({ label }) => label === slot)
       ? flight.tasters[uid]
       : undefined;
@@ -47,12 +48,15 @@ export async function saveFlightNote(
       return [held, noteIn(await transaction.get(noteRef(uid, copyId))) ?? store(copyId, personal)];
     }
 
-    const markBefore = taster.marks[slot];
-    if (note?.flight) taster.marks[slot] = markFor(flight, note);
-    else delete taster.marks[slot];
-    // The whole table shares this document, which takes about one write a second.
-    if (taster.marks[slot] !== markBefore)
-      transaction.update(flights.doc(flightId), { tasters: flight.tasters });
+    const mark = note?.flight ? markFor(flight, note) : undefined;
+    if (mark !== taster.marks[slot]) {
+      const path = `tasters.${uid}.marks.${slot}`;
+      transaction.update(
+        flights.doc(flightId),
+        path,
+        mark === undefined ? FieldValue.delete() : mark,
+      );
+    }
     return [store(id, note)];
   });
 }
