@@ -51,21 +51,25 @@ export type Term = Meaning & { gap: number };
 // Japanese and Chinese have no spaces and Korean glues its particles on, so there a letter is a unit.
 const UNSPACED = '\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af';
 const STOPS = '.,;:!?。、';
-const UNIT = new RegExp(`[${UNSPACED}${STOPS}]|(?:(?![${UNSPACED}])[\\p{L}\\p{N}])+`, 'gu');
+const SPACED = `(?:(?![${UNSPACED}])[\\p{L}\\p{N}])`;
+const UNIT = new RegExp(`[${UNSPACED}${STOPS}]|${SPACED}+`, 'gu');
+const UNIT_OR_SEPARATOR = new RegExp(`${SPACED}+|[^]`, 'gu');
 const SHORTEST_STEM = 3;
 
 const unitsOf = (text: string): string[] => foldText(text).match(UNIT) ?? [];
+/** The whole text in pieces, with its accents. */
+const piecesOf = (text: string): string[] => text.toLowerCase().match(UNIT_OR_SEPARATOR) ?? [];
 
 /** Finds a language's tasting terms in speech. The longest wins: "green apple" is not "apple". */
 export class Vocabulary {
   private readonly phrases = new Map<string, { units: string[]; meaning: Meaning }[]>();
   private readonly endings: string[];
-  private readonly ignored: string[];
+  private readonly ignored: string[][];
 
   constructor(translation: unknown) {
     const { spoken, ...names } = wordsSchema.parse(translation);
     this.endings = spoken.endings.map(foldText);
-    this.ignored = spoken.ignored.map((word) => word.toLowerCase());
+    this.ignored = spoken.ignored.map(piecesOf);
     this.add([...STOPS], { is: 'but' });
     for (const is of ['notBefore', 'notAfter', 'or', 'but', 'very'] as const)
       this.add(spoken[is], { is });
@@ -92,9 +96,7 @@ export class Vocabulary {
   }
 
   read(speech: string): Term[] {
-    const units = unitsOf(
-      this.ignored.reduce((text, word) => text.split(word).join(' '), speech.toLowerCase()),
-    );
+    const units = unitsOf(this.withoutIgnored(speech));
     const terms: Term[] = [];
     for (let at = 0, gap = 0; at < units.length;) {
       const found = this.phraseAt(units, at);
@@ -103,6 +105,26 @@ export class Vocabulary {
       at += found?.units.length ?? 1;
     }
     return terms;
+  }
+
+  private withoutIgnored(speech: string): string {
+    const pieces = piecesOf(speech);
+    for (let at = 0; at < pieces.length; at++) {
+      const found = this.ignored.find((phrase) =>
+        phrase.every((word, i) => this.isFormOf(word, pieces[at + i] ?? '')),
+      );
+      if (found) pieces.fill(' ', at, at + found.length);
+    }
+    return pieces.join('');
+  }
+
+  /** "rosés" is a form of "rosé", but Swedish "vete" (wheat) is a term, so no form of "vet". */
+  private isFormOf(word: string, heard: string): boolean {
+    if (heard === word) return true;
+    if (!heard.startsWith(word)) return false;
+    const folded = foldText(heard);
+    const isTerm = this.phrases.get(folded)?.some(({ units }) => units[0] === folded);
+    return !isTerm && this.endings.includes(foldText(heard.slice(word.length)));
   }
 
   private phraseAt(units: string[], at: number) {
