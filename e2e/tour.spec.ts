@@ -1,10 +1,16 @@
 // `npm run screenshots` saves this tour's pictures for the README.
 import { choose } from './learn/playing';
 import { located, openNearMe, setClock, showMap } from './near_me/nearMe';
-import { expect, test } from './support/phones';
+import { accessFaults } from './support/audit/access';
+import { expect, test, type Phone } from './support/phones';
 import { chooseName, createSignIn, passAgeGate } from './support/signUp';
 
 const BERNKASTEL = { latitude: 49.916, longitude: 7.07 };
+
+async function stopAt(phone: Phone, screen: string) {
+  await phone.shot(screen);
+  await expect.poll(() => accessFaults(phone.page), `access to ${screen}`).toEqual([]);
+}
 
 test('a newcomer signs up and finds something to do on every tab @tour', async ({ newInstall }) => {
   const phone = await newInstall({ ...located(BERNKASTEL), deviceScaleFactor: 1.5 });
@@ -12,39 +18,39 @@ test('a newcomer signs up and finds something to do on every tab @tour', async (
   await createSignIn(phone);
   await chooseName(phone, 'Newcomer');
   await phone.see('Browse by country');
-  await phone.shot('discover');
+  await stopAt(phone, 'discover');
 
   await phone.tap('Search');
   await phone.fill('Search', 'german riesling');
   await phone.tap(/^Producers/);
-  await phone.shot('search');
+  await stopAt(phone, 'search');
   await phone.fill('Search', 'loosen');
   await phone.tap(/^Dr\. Loosen,/);
   await phone.see('Website');
-  await phone.shot('producer');
+  await stopAt(phone, 'producer');
   await phone.tap(/^Dr\. L Riesling,/);
   await phone.tap('Write a note');
   await phone.fill('Score (0–100)', '88');
   for (const aroma of ['Green apple', 'Peach']) await phone.tap(aroma);
-  await phone.shot('note');
+  await stopAt(phone, 'note');
   await phone.tap('Save');
   await expect(phone.control(/Score 88$/)).toBeVisible();
 
   await phone.restart();
   await phone.tab('Friends');
   await phone.see('No friends yet');
-  await phone.shot('friends');
+  await stopAt(phone, 'friends');
   await phone.tab('Learn');
   await phone.tap('Play');
   await phone.see((await choose(phone, 1, false)).explanation);
-  await phone.shot('quiz');
+  await stopAt(phone, 'quiz');
   await phone.tap('Close');
 
   await setClock(phone, '2027-06-05T09:30');
   await phone.tab('Discover');
   await openNearMe(phone);
   await expect(phone.page.getByTestId('place').first()).toContainText('Winery');
-  await phone.shot('near-me-list');
+  await stopAt(phone, 'near-me-list');
   await showMap(phone);
-  await phone.shot('near-me-map');
+  await stopAt(phone, 'near-me-map');
 });

@@ -43,5 +43,12 @@ export async function impose(page: Page, conditions: Conditions) {
       await drawn();
       inspector.enlargeText();
     }
+    // A sheet finds the foot of a resized screen only when its own size changes.
+    const sheet = [...document.querySelectorAll<HTMLElement>('[data-testid=sheet]')].at(-1);
+    for (let frame = 0; sheet && frame < 60; frame++) {
+      if (Math.abs(sheet.getBoundingClientRect().bottom - innerHeight) < 2) break;
+      if (frame % 10 === 0) sheet.style.marginTop = sheet.style.marginTop ? '' : '1px';
+      await drawn();
+    }
   }, conditions);
 }

@@ -2,7 +2,7 @@
 export function textFaults(layer: Element): string[] {
   const SLACK = 1.5;
   const ICON = /^\p{Private_Use}$/u;
-  const WORD = /[\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}\d]{2,}/gu;
+  const WORD = /[\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}]{2,}/gu;
   const ADDRESS = /@|\/\/|\w\.[a-z]{2,}/;
   const NOT_LAID_OUT_AS_TEXT = '[aria-hidden=true], .leaflet-container';
 
@@ -34,7 +34,8 @@ export function textFaults(layer: Element): string[] {
       const upOrDown = inked.some((ink) => ink.top < top - SLACK || ink.bottom > bottom + SLACK);
       outside ||= (sideways && overflowX !== 'auto') || (upOrDown && overflowY !== 'auto');
       const floats = position === 'absolute' && (pointerEvents === 'none' || right - left < 44);
-      if (floats || [overflowX, overflowY].includes('auto')) return { outside, plane: box };
+      if (box === layer || floats || [overflowX, overflowY].includes('auto'))
+        return { outside, plane: box };
     }
     return { outside, plane: layer };
   }

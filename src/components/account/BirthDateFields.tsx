@@ -1,6 +1,6 @@
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { datePartOrder, type TypedDate } from '../../../domain/account/birthDate';
 import { useFormat } from '../../hooks/common/useFormat';
 import { space } from '../../theme';
@@ -28,7 +28,8 @@ export function BirthDateFields({
           label={t(`account.age.${part}`)}
           value={value[part]}
           inputMode="numeric"
-          autoComplete={`birthdate-${part}`}
+          // Browsers spell these hints differently.
+          autoComplete={Platform.OS === 'web' ? 'off' : `birthdate-${part}`}
           maxLength={DIGITS[part]}
           selectTextOnFocus
           containerStyle={{ flex: DIGITS[part] + 3 }}

@@ -62,9 +62,14 @@ export const RecordRow = memo(function RecordRow({
             )}
             {country ? <Text variant="caption">{country}</Text> : null}
           </View>
+          {value && cramped ? (
+            <Text variant="label" color="accent">
+              {value}
+            </Text>
+          ) : null}
           {children}
         </View>
-        {value ? (
+        {value && !cramped ? (
           <Text variant="label" color="accent" style={styles.value}>
             {value}
           </Text>

@@ -25,7 +25,7 @@ export function SakenowaCredit({ shown, style }: Props) {
       onPress={() => open(sourceById('sakenowa')!.url!)}
       style={[styles.link, style]}
     >
-      <Text variant="secondary" color="accent">
+      <Text variant="secondary" color="accent" maxFontSizeMultiplier={1.3}>
         {credit}
       </Text>
     </Touchable>

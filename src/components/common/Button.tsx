@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useCramped } from '../../hooks/common/useCramped';
 import { Icon, type IconName } from '../../platform/Icon';
 import { colors, radius, space, type ColorName } from '../../theme';
 import { Text } from './Text';
@@ -37,6 +38,7 @@ export function Button({
   compact,
   style,
 }: ButtonProps) {
+  const cramped = useCramped();
   const { ink, frame } = LOOKS[variant];
   return (
     <Touchable
@@ -49,7 +51,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator color={colors[ink]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} size={20} color={colors[ink]} />
+        icon && !cramped && <Icon name={icon} size={20} color={colors[ink]} />
       )}
       <Text variant={compact ? 'label' : 'strong'} color={ink} centered style={styles.label}>
         {label}

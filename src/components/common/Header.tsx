@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCramped } from '../../hooks/common/useCramped';
 import { colors, space, TOUCH_TARGET } from '../../theme';
-import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -22,7 +20,6 @@ export interface HeaderProps {
 
 export function Header({ title, root, middle, action, closes, onBack }: HeaderProps) {
   const { t } = useTranslation();
-  const cramped = useCramped();
   const navigation = useNavigation();
   return (
     <View style={[styles.bar, root && styles.rootBar]}>
@@ -41,7 +38,7 @@ export function Header({ title, root, middle, action, closes, onBack }: HeaderPr
               variant={root ? 'title' : 'heading'}
               centered={!root}
               numberOfLines={2}
-              maxFontSizeMultiplier={cramped && !root ? 1.15 : 1.4}
+              maxFontSizeMultiplier={root ? 1.4 : 1.15}
             >
               {title}
             </Text>
@@ -49,15 +46,6 @@ export function Header({ title, root, middle, action, closes, onBack }: HeaderPr
       </View>
       {(action || !middle) && <View style={styles.action}>{action}</View>}
     </View>
-  );
-}
-
-/** Confirms the screen with a word, or with a tick where large text leaves the title no room. */
-export function HeaderButton(button: { label: string; onPress: () => unknown }) {
-  return useCramped() ? (
-    <IconButton icon="checkmark" color="accent" {...button} />
-  ) : (
-    <Button compact variant="text" {...button} />
   );
 }
 

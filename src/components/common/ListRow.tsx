@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCramped } from '../../hooks/common/useCramped';
+import { useCramped, USUAL_PHONE } from '../../hooks/common/useCramped';
 import { Icon, type IconName } from '../../platform/Icon';
 import { colors, space } from '../../theme';
 import { Text } from './Text';
@@ -39,7 +39,7 @@ export function ListRow({
   role,
   checked,
 }: ListRowProps) {
-  const cramped = useCramped();
+  const cramped = useCramped(USUAL_PHONE);
   const chevron = onPress && !actions && (
     <Icon name="chevron-forward" size={18} color={colors.muted} />
   );

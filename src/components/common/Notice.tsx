@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.panel,
   },
-  message: { flex: 1, paddingVertical: space.md },
+  message: { flex: 1, minWidth: 0, paddingVertical: space.md },
   wrapping: { flexWrap: 'wrap', rowGap: 0 },
   actionBelow: { width: '100%', marginTop: -space.sm },
   action: { maxWidth: '45%', paddingHorizontal: space.xs },

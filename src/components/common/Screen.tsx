@@ -37,9 +37,15 @@ export function Screen({ children, layout = 'padded', footer, scrollRef, ...head
           </ScrollView>
         )}
         {footer ? (
-          <View testID="footer" style={styles.footer}>
+          <ScrollView
+            testID="footer"
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            style={styles.footerFrame}
+            contentContainerStyle={styles.footer}
+          >
             {footer}
-          </View>
+          </ScrollView>
         ) : null}
       </KeyboardAvoidingView>
     </View>
@@ -51,11 +57,13 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, paddingBottom: space.section },
   padded: { paddingHorizontal: space.xl, paddingTop: space.xl, gap: space.lg },
-  footer: {
-    paddingHorizontal: space.xl,
-    paddingVertical: space.md,
-    gap: space.sm,
+  // With the keyboard up and large text, a tall footer would leave the field no room.
+  footerFrame: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '60%',
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
+  footer: { paddingHorizontal: space.xl, paddingVertical: space.md, gap: space.sm },
 });

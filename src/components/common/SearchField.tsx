@@ -8,6 +8,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
+import { useCramped } from '../../hooks/common/useCramped';
 import { Icon } from '../../platform/Icon';
 import { colors, fonts, radius, space, TOUCH_TARGET } from '../../theme';
 import { IconButton } from './IconButton';
@@ -20,14 +21,15 @@ interface Props extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-export function SearchField({ label, style, ...input }: Props) {
+export function SearchField({ label, placeholder = label, style, ...input }: Props) {
   const { t } = useTranslation();
+  const cramped = useCramped();
   return (
     <View style={[styles.box, style]}>
       <Icon name="search" size={20} color={colors.muted} />
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={cramped ? t('common.search') : placeholder}
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}
         keyboardAppearance="dark"

@@ -9,6 +9,7 @@ import {
   View,
 } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { nameDialogAround } from '../../platform/dialogName';
 import { colors, radius, space } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -62,6 +63,7 @@ function OpenSheet({
     >
       <View
         testID="sheet"
+        ref={(frame) => nameDialogAround(frame, title)}
         style={[styles.frame, layout === 'fixed' ? { height: tallest } : { maxHeight: tallest }]}
       >
         <View style={styles.head}>

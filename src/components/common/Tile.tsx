@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCramped } from '../../hooks/common/useCramped';
+import { useCramped, USUAL_PHONE } from '../../hooks/common/useCramped';
 import { Glyph, type GlyphName } from '../../platform/Icon';
 import { colors, radius, space } from '../../theme';
 import { Text } from './Text';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function Tile({ title, subtitle, glyph, onPress }: Props) {
-  const cramped = useCramped();
+  const cramped = useCramped(USUAL_PHONE);
   return (
     <Touchable
       label={subtitle ? `${title}, ${subtitle}` : title}
@@ -33,7 +33,7 @@ export function Tile({ title, subtitle, glyph, onPress }: Props) {
 }
 
 export function TileRow({ children }: { children: ReactNode }) {
-  return <View style={useCramped() ? styles.stack : styles.row}>{children}</View>;
+  return <View style={useCramped(USUAL_PHONE) ? styles.stack : styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -23,10 +23,11 @@ export function Toast({ message }: { message: string }) {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    start: space.xl,
-    end: space.xl,
-    padding: 14,
-    borderRadius: radius.button,
+    alignSelf: 'center',
+    maxWidth: '90%',
+    paddingHorizontal: space.xl,
+    paddingVertical: space.md,
+    borderRadius: radius.sheet,
     backgroundColor: colors.white,
     pointerEvents: 'none',
   },

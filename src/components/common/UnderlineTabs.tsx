@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
 import { colors, space } from '../../theme';
 import { Text } from './Text';
@@ -12,8 +13,18 @@ interface Props<Key extends string> {
 
 export function UnderlineTabs<Key extends string>({ tabs, selected, onSelect }: Props<Key>) {
   const format = useFormat();
+  const scroller = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  const [middles, setMiddles] = useState<Partial<Record<Key, number>>>({});
+  const middle = middles[selected] ?? 0;
+  // Where the tabs outrun the screen, the chosen one stays in sight.
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: Math.max(0, middle - width / 2), animated: false });
+  }, [middle, width]);
+
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -31,6 +42,9 @@ export function UnderlineTabs<Key extends string>({ tabs, selected, onSelect }: 
               aria-selected={active}
               label={`${label} ${figure}`.trim()}
               onPress={() => onSelect(key)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setMiddles((known) => ({ ...known, [key]: layout.x + layout.width / 2 }))
+              }
               style={[styles.tab, active && styles.active]}
             >
               <Text variant="label" color={active ? 'title' : 'muted'}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RecordType } from '../../../domain/catalogue/kinds';
 import type { Fields } from '../../../domain/curation/fields';
 import { useCatalogue } from '../../context/CatalogueContext';
+import { useCramped } from '../../hooks/common/useCramped';
 import { space } from '../../theme';
 import { artOf, KindArt } from '../catalogue/KindArt';
 import { Text } from '../common';
@@ -19,13 +20,14 @@ interface Props {
 
 /** What a form or a card is about. */
 export function Subject({ type, id, name, caption, proposed, action }: Props) {
+  const cramped = useCramped();
   const { tables } = useCatalogue();
   const summary = id && type !== 'question' ? tables?.summary(type, id) : undefined;
   return (
     <View style={styles.row}>
       {type !== 'question' && (
         <KindArt
-          size={52}
+          size={cramped ? 36 : 52}
           {...(summary
             ? artOf(summary)
             : { type, category: proposed?.category, kind: proposed?.kind })}

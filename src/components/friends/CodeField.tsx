@@ -6,7 +6,7 @@ import { useAction } from '../../hooks/common/useAction';
 import { readClipboard } from '../../platform/clipboard';
 import { linkOrigin } from '../../platform/links';
 import { fonts } from '../../theme';
-import { Button, TextField } from '../common';
+import { TextField, WordButton } from '../common';
 
 interface Props {
   kind: CodeKind;
@@ -43,9 +43,10 @@ export function CodeField({ kind, onChangeText, onSubmit, ...field }: Props) {
       keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : undefined}
       enterKeyHint="go"
       maxLength={MAX_MESSAGE_LENGTH}
+      maxFontSizeMultiplier={1}
       style={styles.code}
       trailing={
-        <Button compact variant="text" label={t('friends.code.paste')} onPress={paste.run} />
+        <WordButton icon="clipboard-outline" label={t('friends.code.paste')} onPress={paste.run} />
       }
     />
   );

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Person } from '../../../domain/friends/friendship';
 import { linkTargetOf, type InboxEntry, type InboxTarget } from '../../../domain/friends/inbox';
+import { useCramped, USUAL_PHONE } from '../../hooks/common/useCramped';
 import { useEntryActions } from '../../hooks/friends/useInboxActions';
 import type { IconName } from '../../platform/Icon';
 import { colors, radius } from '../../theme';
@@ -21,7 +22,6 @@ const ICONS: Record<InboxTarget['kind'], IconName> = {
   venue: 'location',
   region: 'map',
 };
-const ROOM_FOR_A_WORD = 360;
 
 interface Props {
   entry: InboxEntry;
@@ -31,21 +31,18 @@ interface Props {
 
 export function InboxRow({ entry, onPerson, onOpen }: Props) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const cramped = useCramped(USUAL_PHONE);
   const { open, accept, dismiss } = useEntryActions(entry);
   const { title, body } = describeEntry(entry, t);
   const { kind } = entry.target;
   const showSender = () => onPerson(entry.from);
-  const row = {
-    title,
-    subtitle: body,
-    leading:
-      kind === 'request' ? (
-        <Avatar name={title} />
-      ) : (
-        <IconDisc icon={ICONS[kind]} bright={!entry.opened} />
-      ),
-  };
+  const picture =
+    kind === 'request' ? (
+      <Avatar name={title} />
+    ) : (
+      <IconDisc icon={ICONS[kind]} bright={!entry.opened} />
+    );
+  const row = { title, subtitle: body, leading: !cramped && picture };
   const cross = (label: string) => (
     <IconButton
       icon="close"
@@ -88,7 +85,7 @@ export function InboxRow({ entry, onPerson, onOpen }: Props) {
       onPress={showSender}
       actions={
         <>
-          {width / fontScale >= ROOM_FOR_A_WORD ? (
+          {!cramped ? (
             <Button
               compact
               label={word}

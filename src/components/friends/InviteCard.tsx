@@ -71,7 +71,13 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: space.xs },
   qr: { borderRadius: radius.button, overflow: 'hidden' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.lg },
-  together: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', gap: space.sm },
+  together: {
+    flexGrow: 1,
+    alignItems: 'center',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    gap: space.sm,
+  },
   pill: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', borderRadius: radius.round },
   deep: { borderRadius: radius.round, backgroundColor: colors.selected },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { Play } from '../../../domain/learn/attempts';
 import { useAttempt } from '../../hooks/learn/useAttempt';
-import { Button, Notice, Screen, Text } from '../common';
+import { Button, ButtonRow, Notice, Screen, Text } from '../common';
 import type { HeaderProps } from '../common/Header';
 import { Explanation, verdictOn } from './Explanation';
 import { QuestionView } from './QuestionView';
@@ -26,12 +26,12 @@ export function AttemptView({ started, header, onPlayAgain }: Props) {
 
   if (!question) {
     const ways = (
-      <>
+      <ButtonRow>
         {onPlayAgain && (
           <Button variant="neutral" label={t('learn.playAgain')} onPress={onPlayAgain} />
         )}
         <Button label={t('common.done')} onPress={navigation.goBack} />
-      </>
+      </ButtonRow>
     );
     return (
       <Screen {...header} footer={ways}>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/common/useCramped';
 import { colors, radius, space } from '../../theme';
 import { Text } from '../common';
 
@@ -12,12 +13,13 @@ interface Props {
 
 export function HoursRow({ day, lines, today, quiet }: Props) {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const variant = today ? 'label' : 'secondary';
   return (
     <View
       accessible
       testID={today ? 'hours-today' : undefined}
-      style={[styles.row, today && styles.today]}
+      style={[styles.row, cramped && styles.stacked, today && styles.today]}
     >
       <View style={styles.day}>
         <Text variant={variant}>{day}</Text>
@@ -42,10 +44,11 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    gap: space.md,
+    columnGap: space.md,
     padding: space.sm,
     borderRadius: radius.input,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   today: { backgroundColor: colors.selected },
   day: {
     flexShrink: 1,

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Flight } from '../../../domain/tasting/flights';
 import { useAccount } from '../../context/AccountContext';
 import { space } from '../../theme';
-import { Tag } from '../common';
 import { AddEveryoneButton, InviteCard, PersonRow, PersonSheet } from '../friends';
 
 export function FlightPeople({ flight }: { flight: Flight }) {
@@ -26,7 +25,7 @@ export function FlightPeople({ flight }: { flight: Flight }) {
               key={id}
               person={{ id, name }}
               subtitle={t('tasting.flight.written', { done, total: flight.slots.length })}
-              trailing={id === flight.hostId ? <Tag label={t('tasting.flight.host')} /> : undefined}
+              value={id === flight.hostId ? t('tasting.flight.host') : undefined}
               onPress={id === uid ? undefined : () => setShown({ id, name })}
             />
           );

@@ -8,6 +8,7 @@ import {
   Loaded,
   Screen,
   UnderlineTabs,
+  WordButton,
 } from '../../components/common';
 import { OwnedPane } from '../../components/curation/console/OwnedPane';
 import { TeamPane } from '../../components/curation/console/TeamPane';
@@ -79,8 +80,8 @@ export function ManageProducerScreen({
                   producer.retired ? 'curation.field.closed' : `common.kind.${producer.kind}`,
                 )}
                 action={
-                  <Button
-                    compact
+                  <WordButton
+                    icon="pencil"
                     variant="neutral"
                     label={t('common.edit')}
                     onPress={() => navigation.navigate('EditListing', { type: 'producer', id })}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listByName } from '../../../domain/friends/friendList';
 import type { Person } from '../../../domain/friends/friendship';
-import { Button, EmptyState, Loaded, Screen } from '../../components/common';
+import { EmptyState, Loaded, Screen, WordButton } from '../../components/common';
 import { PersonRow } from '../../components/friends/PersonRow';
 import { PersonSheet } from '../../components/friends/PersonSheet';
 import { useFriends } from '../../context/FriendsContext';
@@ -49,12 +49,12 @@ function UnblockButton({ person }: { person: Person }) {
   const { perform } = usePersonActions(person);
   const label = t('friends.person.unblock');
   return (
-    <Button
-      compact
+    <WordButton
+      icon="lock-open-outline"
       variant="neutral"
       label={label}
       spokenLabel={`${label}, ${person.name}`}
-      busy={perform.busy}
+      disabled={perform.busy}
       onPress={() => perform.run('unblock')}
     />
   );

@@ -7,13 +7,13 @@ import { matching } from '../../../domain/friends/friendList';
 import type { Person } from '../../../domain/friends/friendship';
 import type { InboxEntry } from '../../../domain/friends/inbox';
 import {
-  Button,
   IconButton,
   Loaded,
   Notice,
   Screen,
   SearchField,
   UnderlineTabs,
+  WordButton,
 } from '../../components/common';
 import { AcceptAllButton } from '../../components/friends/AcceptAllButton';
 import { GroupsPane } from '../../components/friends/GroupsPane';
@@ -76,12 +76,7 @@ export function FriendsScreen() {
             style={styles.search}
           />
           {isSearching && (
-            <Button
-              compact
-              variant="text"
-              label={t('common.cancel')}
-              onPress={() => choose('friends')}
-            />
+            <WordButton icon="close" label={t('common.cancel')} onPress={() => choose('friends')} />
           )}
         </View>
       )}

@@ -4,11 +4,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import {
   Button,
   EmptyState,
-  HeaderButton,
   LoadingState,
   Notice,
   Screen,
   Text,
+  WordButton,
 } from '../../components/common';
 import { FriendCodeCard } from '../../components/friends/FriendCodeCard';
 import { Viewfinder } from '../../components/friends/Viewfinder';
@@ -41,7 +41,9 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
       layout="fixed"
       title={t('friends.scan.title')}
       action={
-        codes.length > 0 && <HeaderButton label={t('common.done')} onPress={navigation.goBack} />
+        codes.length > 0 && (
+          <WordButton icon="checkmark" label={t('common.done')} onPress={navigation.goBack} />
+        )
       }
     >
       {access === 'asking' && <LoadingState />}

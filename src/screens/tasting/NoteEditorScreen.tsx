@@ -5,11 +5,11 @@ import {
   Button,
   Columns,
   FormField,
-  HeaderButton,
   Loaded,
   Notice,
   Screen,
   Section,
+  WordButton,
 } from '../../components/common';
 import { AnswerField } from '../../components/tasting/AnswerField';
 import { ClosedNote } from '../../components/tasting/ClosedNote';
@@ -95,7 +95,7 @@ function Editor({ subject }: { subject: NoteSubject }) {
     <Screen
       closes
       title={t('tasting.note.title')}
-      action={!locked && <HeaderButton label={t('common.save')} onPress={save} />}
+      action={!locked && <WordButton icon="checkmark" label={t('common.save')} onPress={save} />}
       footer={
         form.formState.errors.values && <Notice kind="error" message={t('tasting.note.tooLong')} />
       }

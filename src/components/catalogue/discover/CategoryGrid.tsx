@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CATEGORIES, type Category } from '../../../../domain/catalogue/kinds';
+import { useCramped, USUAL_PHONE } from '../../../hooks/common/useCramped';
 import { space } from '../../../theme';
 import { KindArt } from '../KindArt';
 import { PictureCard } from './PictureCard';
 
-/** Below this width, in units of the user's text size, three long names do not fit side by side. */
-const THREE_COLUMNS_FROM = 360;
-
 export function CategoryGrid({ onPress }: { onPress: (category: Category) => void }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const cramped = useCramped(USUAL_PHONE);
   return (
     <View style={styles.grid}>
       {CATEGORIES.map((category) => (
@@ -20,7 +18,7 @@ export function CategoryGrid({ onPress }: { onPress: (category: Category) => voi
           picture={<KindArt category={category} />}
           pictureHeight={80}
           onPress={() => onPress(category)}
-          style={width / fontScale < THREE_COLUMNS_FROM ? styles.half : styles.third}
+          style={cramped ? styles.half : styles.third}
         />
       ))}
     </View>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Summary } from '../../../../domain/catalogue/tables';
-import { Button, Section } from '../../common';
+import { Section, WordButton } from '../../common';
 import { RecordRows } from './RecordRows';
 
 interface Props {
@@ -19,9 +19,8 @@ export function RecordSection({ title, records, onSeeAll }: Props) {
       title={title}
       action={
         onSeeAll && (
-          <Button
-            compact
-            variant="text"
+          <WordButton
+            icon="arrow-forward"
             label={seeAll}
             spokenLabel={`${seeAll}, ${title}`}
             onPress={onSeeAll}

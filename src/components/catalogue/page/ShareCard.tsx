@@ -12,7 +12,7 @@ import { LinkQr } from '../../friends';
 import { artOf, KindArt } from '../KindArt';
 import { RecordBadges } from './RecordBadges';
 
-/** The link is on the picture too, as some apps drop text that is sent with one. */
+/** A picture, so its text keeps one size. It shows the link, as some apps drop text sent with one. */
 export function ShareCard({ summary, ref }: { summary: Summary; ref: Ref<View> }) {
   const { t } = useTranslation();
   const { type, id, producerName } = summary;
@@ -26,23 +26,27 @@ export function ShareCard({ summary, ref }: { summary: Summary; ref: Ref<View> }
         <KindArt {...artOf(summary)} />
       </View>
       <View style={styles.words}>
-        <Text variant="caption" color="accent">
+        <Text allowFontScaling={false} variant="caption" color="accent">
           {t(`common.type.${type}`)}
         </Text>
-        <Text variant="display">{name}</Text>
-        <Text variant="secondary" style={styles.place}>
+        <Text allowFontScaling={false} variant="display">
+          {name}
+        </Text>
+        <Text allowFontScaling={false} variant="secondary" style={styles.place}>
           {[type === 'drink' && producerName, place].filter(Boolean).join(' · ')}
         </Text>
         <RecordBadges summary={summary} />
       </View>
       <View style={styles.foot}>
         <View style={styles.link}>
-          <Text variant="strong">{t('common.appName')}</Text>
-          <Text variant="caption" color="white">
+          <Text allowFontScaling={false} variant="strong">
+            {t('common.appName')}
+          </Text>
+          <Text allowFontScaling={false} variant="caption" color="white">
             {linkTo(target)}
           </Text>
           {mayBeFromSakenowa(summary) && (
-            <Text variant="caption" color="white">
+            <Text allowFontScaling={false} variant="caption" color="white">
               {t('catalogue.source.sakenowa')}
             </Text>
           )}

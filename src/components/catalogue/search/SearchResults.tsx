@@ -5,7 +5,7 @@ import type { Results } from '../../../../domain/catalogue/search/openSearch';
 import { TABS, tabToShow, type Tab } from '../../../../domain/catalogue/search/tabs';
 import type { Summary } from '../../../../domain/catalogue/tables';
 import { space } from '../../../theme';
-import { Button, Text, UnderlineTabs } from '../../common';
+import { Text, UnderlineTabs, WordButton } from '../../common';
 import { HitList } from './HitList';
 import { NoMatches } from './NoMatches';
 import { RegionMatches } from './RegionMatches';
@@ -28,9 +28,8 @@ export function SearchResults({ results, question, onOpen, onSuggest, onClearFil
       <Text variant="secondary" style={styles.words}>
         {t('search.closeMatches')}
       </Text>
-      <Button
-        compact
-        variant="text"
+      <WordButton
+        icon="add-circle-outline"
         label={t('search.empty.suggest')}
         onPress={() => onSuggest(tab)}
       />

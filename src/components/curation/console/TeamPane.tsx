@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { mayRemove } from '../../../../domain/curation/team';
 import { useTeam } from '../../../hooks/curation/useTeam';
 import { space } from '../../../theme';
-import { Button, Loaded, Section, Text } from '../../common';
+import { Button, Loaded, Section, Text, WordButton } from '../../common';
 import { CodeField, PersonRow } from '../../friends';
 
 export function TeamPane({ producerId }: { producerId: string }) {
@@ -20,9 +20,8 @@ export function TeamPane({ producerId }: { producerId: string }) {
               subtitle={t(teammate.isOwner ? 'curation.team.owner' : 'curation.team.member')}
               actions={
                 mayRemove(uid, teammate) && (
-                  <Button
-                    compact
-                    variant="text"
+                  <WordButton
+                    icon="person-remove-outline"
                     label={t(teammate.id === uid ? 'curation.team.leave' : 'common.remove')}
                     spokenLabel={
                       teammate.id === uid
