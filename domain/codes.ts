@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Crockford's base 32: with no I, L, O or U, a look-alike can only mean one character. */
-export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
 export const CODE_LENGTH = { friend: 8, flight: 8, room: 6 } as const;
 export type CodeKind = keyof typeof CODE_LENGTH;

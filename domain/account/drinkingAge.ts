@@ -12,14 +12,14 @@ const OLDEST_AGE = 120;
 
 export type AgeVerdict = 'allowed' | 'underAge' | 'notAvailable' | 'impossibleDate';
 
-export function drinkingAge(country: string): number {
+function drinkingAge(country: string): number {
   return (
     COUNTRIES_BY_AGE.find(([, codes]) => codes.split(' ').includes(country))?.[0] ?? DEFAULT_AGE
   );
 }
 
 /** Both dates are `YYYY-MM-DD`. Compared as text, a 29 February birthday counts from 1 March. */
-export function ageOn(birthDate: string, today: string): number {
+function ageOn(birthDate: string, today: string): number {
   const years = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
   return today.slice(5) < birthDate.slice(5) ? years - 1 : years;
 }

@@ -1,7 +1,7 @@
 import type { Category } from '../catalogue/kinds';
 import { LEARN_FORMAT, TOPICS, type Question, type Topic } from './questions';
 
-export const MASTERY_WINDOW = 100;
+const MASTERY_WINDOW = 100;
 export const ENOUGH_ANSWERS = 5;
 const STRONG_FROM = 80;
 const PRACTISE_UNDER = 60;

@@ -1,3 +1,4 @@
+import { compareText } from '../collections';
 import type { Person } from '../friends/friendship';
 
 export interface Scorer extends Person {
@@ -8,7 +9,7 @@ export interface Scorer extends Person {
 export function ranked<Entry extends Scorer>(
   entries: readonly Entry[],
 ): (Entry & { rank: number })[] {
-  const sorted = [...entries].sort((a, b) => b.score - a.score || (a.id < b.id ? -1 : 1));
+  const sorted = [...entries].sort((a, b) => b.score - a.score || compareText(a.id, b.id));
   return sorted.map((entry) => ({
     ...entry,
     rank: sorted.findIndex(({ score }) => score === entry.score) + 1,

@@ -1,5 +1,6 @@
 import type { Catalogue, Venue } from '../catalogue/records';
 import { MAX_PACK_BYTES, type PackFiles } from '../catalogue/tables';
+import { slices } from '../collections';
 import { packColumn } from './numberColumn';
 import {
   packHours,
@@ -100,9 +101,7 @@ export function buildPlaceIndex(ordered: Catalogue): PackFiles {
       lng: Math.round(venue.lng * STEPS_PER_DEGREE),
     }))
     .sort((a, b) => a.lng - b.lng || a.ordinal - b.ordinal);
-  for (let start = 0; start < eastwards.length; start += VENUES_PER_STRIP) {
-    addStrip(eastwards.slice(start, start + VENUES_PER_STRIP));
-  }
+  for (const strip of slices(eastwards, VENUES_PER_STRIP)) addStrip(strip);
 
   const directory: PlacesDirectory = {
     version: PLACES_VERSION,

@@ -1,5 +1,6 @@
 import type { Catalogue, Region } from '../catalogue/records';
 import type { CatalogueTables, PackFiles } from '../catalogue/tables';
+import { append } from '../collections';
 import { meanOf, type LatLng } from './geo';
 
 const REGIONS_PER_PACK = 20_000;
@@ -12,15 +13,11 @@ type PackedCentres = ([lat: number, lng: number] | null)[];
 
 const packOf = (ordinal: number) => `places-regions-${Math.floor(ordinal / REGIONS_PER_PACK)}`;
 
-function addTo<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value) {
-  if (!lists.get(key)?.push(value)) lists.set(key, [value]);
-}
-
 function busiestSpot(points: LatLng[]): LatLng {
   const cells = new Map<string, LatLng[]>();
   for (const point of points) {
     const cell = `${Math.floor(point.lat / CELL_DEGREES)},${Math.floor(point.lng / CELL_DEGREES)}`;
-    addTo(cells, cell, point);
+    append(cells, cell, point);
   }
   return meanOf([...cells.values()].reduce((a, b) => (b.length > a.length ? b : a)));
 }
@@ -35,7 +32,7 @@ export function buildRegionCentres({ regions, venues }: Catalogue): PackFiles {
   for (const venue of venues.filter(({ retired }) => !retired)) {
     let id: string | undefined = venue.regionId;
     for (let depth = 0; id && depth < MAX_DEPTH; depth++, id = parents.get(id)) {
-      addTo(venuesIn, id, venue);
+      append(venuesIn, id, venue);
     }
   }
 

@@ -46,7 +46,3 @@ export const rightAndWrong = (right: number, wrong: number) =>
   Array.from({ length: right + wrong }, (_, index) => index < right);
 
 /** Call it before their phones start: on the emulator, a listener has missed a write made as it subscribed. */
-export async function befriend(one: Person, other: Person) {
-  await one.call('requestFriend', { code: other.friendCode });
-  await other.call('acceptFriend', { userId: one.uid });
-}

@@ -3,8 +3,9 @@ import { DAY, MINUTE } from '../../domain/time';
 import { inboxOf } from '../../functions/src/friends/refs';
 import { reviewItemsOf } from '../../functions/src/learn/refs';
 import { settingsRef } from '../../functions/src/shared/users';
+import { makeFriends } from '../../functions/test/makeFriends';
 import { expect, newPerson, SUBSCRIBER, test } from '../support/phones';
-import { befriend, choose, playToSummary, playUnseen, rightAndWrong } from './playing';
+import { choose, playToSummary, playUnseen, rightAndWrong } from './playing';
 
 test('a free user who taps a premium mock exam gets the paywall @check4 @learn', async ({
   newPhone,
@@ -107,7 +108,7 @@ test('a mock exam is sent to a friend, and ends when its time is up @learn', asy
   newPhone,
 }) => {
   const [person, ben] = await Promise.all([newPerson('Ana', SUBSCRIBER), newPerson('Ben')]);
-  await befriend(person, ben);
+  await makeFriends(person, ben);
   const phone = await newPhone({ person });
   await phone.tab('Learn');
   await phone.tap(/^Foundation mock exam/);

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE } from '../../domain/time';
 import { challengesOf, rooms, roomsOf } from '../../functions/src/learn/refs';
+import { makeFriends } from '../../functions/test/makeFriends';
 import { expect, newPerson, SUBSCRIBER, test } from '../support/phones';
-import { befriend, choose, playToSummary, playUnseen, rightAndWrong } from './playing';
+import { choose, playToSummary, playUnseen, rightAndWrong } from './playing';
 
 test('a guest joins by code, and questions advance on both phones @check6 @learn', async ({
   newPhone,
@@ -99,7 +100,7 @@ test('a Challenge shows its results to all three when the second friend finishes
 }) => {
   const hana = await newPerson('Hana', SUBSCRIBER);
   const friends = await Promise.all([newPerson('Ben'), newPerson('Cy')]);
-  for (const friend of friends) await befriend(hana, friend);
+  for (const friend of friends) await makeFriends(hana, friend);
   const phones = await Promise.all([
     newPhone({ person: hana }),
     newPhone({ person: friends[0] }),

@@ -1,12 +1,13 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
+import { MINUTE } from '../../domain/time';
 import { readJson, replaceFile } from './files';
 import type { PinnedFile } from './pinnedSources';
 import type { Progress } from './rows';
 
 const AT_ONCE = 6;
-const TIMEOUT_MS = 10 * 60_000;
+const TIMEOUT_MS = 10 * MINUTE;
 
 async function downloadFile(url: string, path: string): Promise<void> {
   const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT_MS) });

@@ -1,5 +1,6 @@
 import { existsSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { DAY } from '../../domain/time';
 import { importOsmExport } from './importers/osmExport';
 import { importSpreadsheet } from './importers/spreadsheet';
 import { importStarter } from './importers/starter';
@@ -7,8 +8,6 @@ import { PINNED_SOURCES } from './pinnedSources';
 import type { Report } from './report';
 import type { Imported, Progress } from './rows';
 import { STARTER_FOLDER } from './starter/readStarter';
-
-const DAY = 86_400_000;
 
 export interface Inputs {
   sources?: string;

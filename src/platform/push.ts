@@ -18,7 +18,7 @@ export interface LocalPush extends Push {
 }
 
 /** Has no vendor behind it: its messages are the ones that the running app or a test emits. */
-export function createLocalPush(): LocalPush {
+function createLocalPush(): LocalPush {
   const listeners = new Set<(message: PushMessage) => void>();
   return {
     requestPermission: askToNotify,

@@ -1,3 +1,4 @@
+import { slices } from '../../domain/collections';
 import type { Cursor, Disk, Entry } from '../../domain/tasting/sync/types';
 import type { Store } from './stores';
 
@@ -13,8 +14,8 @@ export function syncedDisk<Body>(store: Store, name: string): Disk<Body> {
     async read() {
       const keys = (await store.getAllKeys()).filter((key) => key.startsWith(prefix));
       const entries: Entry<Body>[] = [];
-      for (let start = 0; start < keys.length; start += KEYS_PER_READ) {
-        const texts = await store.getMany(keys.slice(start, start + KEYS_PER_READ));
+      for (const slice of slices(keys, KEYS_PER_READ)) {
+        const texts = await store.getMany(slice);
         for (const text of Object.values(texts)) if (text) entries.push(JSON.parse(text));
       }
       const cursor = await store.getItem(cursorKey);

@@ -1,3 +1,4 @@
+import { append } from '../../collections';
 import { CATEGORIES, PRODUCER_KINDS, type Category, type RecordType } from '../kinds';
 import type { Catalogue, Drink, Producer, Venue } from '../records';
 import type { PackFiles } from '../tables';
@@ -28,10 +29,7 @@ function referencesTo(keys: string[]) {
 
 function listsByProducer(records: (Drink | Venue)[]) {
   const lists = new Map<string, number[]>();
-  records.forEach(({ producerId }, ordinal) => {
-    if (!lists.has(producerId)) lists.set(producerId, []);
-    lists.get(producerId)!.push(ordinal);
-  });
+  records.forEach(({ producerId }, ordinal) => append(lists, producerId, ordinal));
   return (producerId: string) => writeOrdinals(lists.get(producerId) ?? [], records.length);
 }
 

@@ -1,3 +1,4 @@
+import { groupBy } from '../../collections';
 import { CATEGORIES, PRODUCER_KINDS, RECORD_TYPES } from '../kinds';
 import { byId, recordsOf } from '../packs/catalogues';
 import { inNameOrder } from '../packs/nameOrder';
@@ -53,12 +54,9 @@ function documentsOf(entries: Entry[]): Entry[][] {
 
 function relativesAmong(entries: Entry[]) {
   const producers = byId(entries.filter(({ type }) => type === 'producer'));
-  const drinks = new Map<string | undefined, Entry[]>();
-  for (const entry of entries) {
-    if (entry.type !== 'drink' || entry.retired) continue;
-    if (!drinks.has(entry.producerId)) drinks.set(entry.producerId, []);
-    drinks.get(entry.producerId)!.push(entry);
-  }
+  const drinks = groupBy(entries, ({ type, retired, producerId }) =>
+    type === 'drink' && !retired ? [producerId] : [],
+  );
   return ({ type, id, producerId }: Entry): Entry[] => {
     if (type === 'producer') return drinks.get(id) ?? [];
     const producer = producerId && producers.get(producerId);

@@ -1,12 +1,9 @@
 import { z } from 'zod';
+import { withoutUndefined } from '../../collections';
 import type { Version } from './types';
 
 const FORMAT = 1;
 const envelope = z.object({ version: z.literal(FORMAT), updatedAt: z.int(), deleted: z.boolean() });
-
-/** Firestore throws on an undefined field, and a callable turns one into null. */
-export const withoutUndefined = <T extends object>(value: T) =>
-  Object.fromEntries(Object.entries(value).filter(([, field]) => field !== undefined)) as T;
 
 /** A version as Firestore holds it, less the `syncedAt` that the server stamps. */
 export const toDocument = ({ updatedAt, body }: Version<object>) =>

@@ -39,7 +39,7 @@ export function putInInbox(
 }
 
 /** Puts an invite in each inbox, skipping blocked people and deleted accounts. */
-export async function deliverInvites(
+async function deliverInvites(
   fromId: string,
   toIds: readonly string[],
   invite: Invite,

@@ -11,7 +11,7 @@ import type { Report } from '../../../domain/friends/report';
 import { db } from '../shared/firebase';
 import { userRef } from '../shared/users';
 
-export const friendships = db.collection('friendships') as CollectionReference<Friendship>;
+const friendships = db.collection('friendships') as CollectionReference<Friendship>;
 export const groups = db.collection('groups') as CollectionReference<Group>;
 export const reports = db.collection('reports') as CollectionReference<Report>;
 export const allInboxes = db.collectionGroup('inbox') as Query as Query<InboxItem>;

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { slices } from '../../../domain/collections';
 import { LEARN_FORMAT, type Question } from '../../../domain/learn/questions';
 import { QUIZ_IDS, QUIZZES } from '../../../domain/learn/quizzes';
 import { db } from '../shared/firebase';
@@ -31,10 +32,9 @@ export async function publishQuizzes(content: readonly Question[]) {
     !isChanged(question) && before.get(question.id)?.withdrawn;
 
   const changed = wanted.filter(isChanged);
-  for (let start = 0; start < changed.length; start += BATCH_SIZE) {
+  for (const slice of slices(changed, BATCH_SIZE)) {
     const batch = db.batch();
-    for (const question of changed.slice(start, start + BATCH_SIZE))
-      batch.set(questions.doc(question.id), question);
+    for (const question of slice) batch.set(questions.doc(question.id), question);
     await batch.commit();
   }
 

@@ -44,7 +44,7 @@ function cleanDrink(drink: DrinkRow, report: Report): DrinkRow | undefined {
   return { ...drink, name, abv, style: tidy(drink.style), grapes: cleanGrapes(drink.grapes) };
 }
 
-export function leaveOutDrinks(row: ProducerRow, report: Report): undefined {
+function leaveOutDrinks(row: ProducerRow, report: Report): undefined {
   for (const drink of row.drinks ?? []) report.leftOut(drink, 'its producer was left out');
 }
 

@@ -1,3 +1,4 @@
+import { DAY } from '../../../domain/time';
 import { matchKey } from '../clean/text';
 import { groupBy, unique, type NonEmpty } from '../collections';
 import { indexByPosition } from '../places/positionIndex';
@@ -14,7 +15,7 @@ import {
 import { byTrust } from './precedence';
 
 /** An address this much older than another in the same town is taken to be where it moved from. */
-const OUTDATED_AFTER_MS = 8 * 365 * 86_400_000;
+const OUTDATED_AFTER_MS = 8 * 365 * DAY;
 
 const streetOf = ({ address }: PlacedRow) => address && matchKey(address.split(',')[0]!);
 

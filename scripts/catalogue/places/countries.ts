@@ -1,7 +1,8 @@
 import { iso1A2Code, iso1A2Codes } from '@rapideditor/country-coder';
 import countries from 'i18n-iso-countries';
+import { once } from '../../../domain/catalogue/search/remember';
 import { matchKey } from '../clean/text';
-import { lazy, memoize } from '../collections';
+import { memoize } from '../collections';
 import type { Point } from '../rows';
 
 const isCountry = memoize((code: string) => code in countries.getAlpha2Codes());
@@ -25,8 +26,8 @@ const EVERYDAY_NAMES = Object.entries({
   korea: 'KR',
   macedoniatheformeryugoslavrepublicof: 'MK',
 });
-const inEnglish = lazy(() => new Map([...codesByName(['en']), ...EVERYDAY_NAMES]));
-const inAnyLanguage = lazy(() => codesByName(countries.getSupportedLanguages()));
+const inEnglish = once(() => new Map([...codesByName(['en']), ...EVERYDAY_NAMES]));
+const inAnyLanguage = once(() => codesByName(countries.getSupportedLanguages()));
 
 /** The ISO code for a country's code or name, in any language. England is `GB`. */
 export const countryCodeOf = memoize((text: string): string | undefined => {

@@ -1,13 +1,13 @@
 import type { FeatureCollection, MultiPolygon, Polygon } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection } from 'topojson-specification';
-import { lazy } from '../collections';
+import { once } from '../../../domain/catalogue/search/remember';
 import { readText } from '../files';
 import type { Point } from '../rows';
 import { boxAround, inBox, inOutline, pointsOf } from './geometry';
 import { stateCodeOf } from './states';
 
-const states = lazy(() => {
+const states = once(() => {
   const atlas = JSON.parse(readText(require.resolve('us-atlas/states-10m.json')));
   const { features } = feature(
     atlas,

@@ -9,6 +9,7 @@ import { isEdited } from '../../../domain/catalogue/editors';
 import { collectionOf, RECORD_TYPES, type RecordType } from '../../../domain/catalogue/kinds';
 import { byId, recordsOf, type AnyRecord } from '../../../domain/catalogue/packs/catalogues';
 import type { Catalogue } from '../../../domain/catalogue/records';
+import { compareText, slices } from '../../../domain/collections';
 import { inParallel } from '../../../domain/inParallel';
 import { db } from '../../../functions/src/shared/firebase';
 
@@ -18,11 +19,6 @@ const WRITES_PER_BATCH = 500;
 const BATCHES_AT_ONCE = 2;
 const MAX_ATTEMPTS = 5;
 const LOST_A_RACE: unknown[] = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION];
-
-const slices = <Item>(items: Item[], size: number) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, at) =>
-    items.slice(at * size, (at + 1) * size),
-  );
 
 /** A range is quicker, but also reads whatever lies between the records. */
 async function readStored(collection: CollectionReference, records: AnyRecord[]) {
@@ -74,7 +70,7 @@ export async function writeDocuments(
 ): Promise<number> {
   let written = 0;
   for (const type of RECORD_TYPES) {
-    const records = [...recordsOf(catalogue, type)].sort((a, b) => (a.id < b.id ? -1 : 1));
+    const records = [...recordsOf(catalogue, type)].sort((a, b) => compareText(a.id, b.id));
     let checked = 0;
     for (const range of slices(records, RECORDS_PER_READ)) {
       for (let attempt = 1; ; attempt++) {

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { toggled } from '../../../domain/collections';
 import type { Recipients } from '../../../domain/friends/calls';
 import { listByName, matching } from '../../../domain/friends/friendList';
 import type { Person } from '../../../domain/friends/friendship';
@@ -84,7 +85,7 @@ function OpenPicker({
         haptics.select();
         setChosen({
           ...chosen,
-          [field]: checked ? ids.filter((id) => id !== item.id) : [...ids, item.id],
+          [field]: toggled(ids, item.id),
         });
       },
     } as const;

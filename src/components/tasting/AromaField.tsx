@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { toggled } from '../../../domain/collections';
 import { AROMA_FAMILIES, type AromaFamily } from '../../../domain/tasting/aromas';
 import { foldText } from '../../../domain/text';
 import { useTastingWords } from '../../hooks/tasting/useTastingWords';
@@ -53,7 +54,7 @@ function AromaChips({ ids, chosen, onChange }: Choice & { ids: string[] }) {
         key={id}
         label={words.aroma(id)}
         selected={selected}
-        onPress={() => onChange(selected ? chosen.filter((each) => each !== id) : [...chosen, id])}
+        onPress={() => onChange(toggled(chosen, id))}
       />
     );
   });

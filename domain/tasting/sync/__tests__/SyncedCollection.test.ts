@@ -1,8 +1,8 @@
 import fc from 'fast-check';
+import { DAY, MINUTE } from '../../../time';
 import { Phone, Server } from './world';
 
-const MINUTE = 60_000;
-const YEAR = 365 * 24 * 60 * MINUTE;
+const YEAR = 365 * DAY;
 
 async function twoPhones() {
   const server = new Server();

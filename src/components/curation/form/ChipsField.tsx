@@ -2,9 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ChipRow, FieldError, Text } from '../../common';
 
-export const toggled = <Item,>(items: Item[], item: Item) =>
-  items.includes(item) ? items.filter((each) => each !== item) : [...items, item];
-
 /** Chips with a field's label above and its error below. */
 export function ChipsField({
   label,

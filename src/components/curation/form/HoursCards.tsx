@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { toggled } from '../../../../domain/collections';
 import { closesNextDay } from '../../../../domain/curation/hoursForm';
 import { FROM_MONDAY } from '../../../../domain/near_me/weekOfHours';
 import { useCalendarText } from '../../../hooks/curation/useCalendarText';
@@ -9,7 +10,7 @@ import type { RecordControl } from '../../../hooks/curation/useRecordForm';
 import { useHoursText } from '../../../hooks/near_me/useHoursText';
 import { colors, space } from '../../../theme';
 import { Card, Chip, ChipRow, Columns, FormField, IconButton, Notice, Text } from '../../common';
-import { ChipsField, toggled } from './ChipsField';
+import { ChipsField } from './ChipsField';
 import { DateRangeField, NO_DATES } from './DateRangeField';
 
 interface Props {

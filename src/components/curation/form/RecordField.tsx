@@ -3,12 +3,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type TextInputProps } from 'react-native';
 import { CATEGORIES, PRODUCER_KINDS, type RecordType } from '../../../../domain/catalogue/kinds';
+import { toggled } from '../../../../domain/collections';
 import type { FieldName } from '../../../../domain/curation/fields';
 import { useFieldText } from '../../../hooks/curation/useFieldText';
 import type { RecordControl } from '../../../hooks/curation/useRecordForm';
 import { RecordPicker } from '../../catalogue/RecordPicker';
 import { Chip, FormField, SelectField, Text, ToggleRow } from '../../common';
-import { ChipsField, toggled } from './ChipsField';
+import { ChipsField } from './ChipsField';
 import { HoursFields } from './HoursFields';
 import { PositionField } from './PositionField';
 
