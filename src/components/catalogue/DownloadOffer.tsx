@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCatalogue } from '../../context/CatalogueContext';
 import { useCatalogueDownload } from '../../hooks/catalogue/useCatalogueDownload';
 import { Icon } from '../../platform/Icon';
@@ -8,7 +8,7 @@ import { colors, radius, space } from '../../theme';
 import { ProgressBar, Text, Touchable } from '../common';
 
 /** Leads to "Download catalogue" until the phone has all of it. */
-export function DownloadOffer({ style }: { style?: StyleProp<ViewStyle> }) {
+export function DownloadOffer() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { tables } = useCatalogue();
@@ -20,7 +20,7 @@ export function DownloadOffer({ style }: { style?: StyleProp<ViewStyle> }) {
     <Touchable
       label={title}
       onPress={() => navigation.navigate('CatalogueDownload')}
-      style={[styles.card, style]}
+      style={styles.card}
     >
       <View style={styles.disc}>
         <Icon name="cloud-download-outline" size={24} color={colors.onSelected} />

@@ -16,9 +16,6 @@ interface Props {
   onPress?: (summary: Summary) => unknown;
   /** A figure at the end, such as a distance. */
   value?: string;
-  /** A further line, such as an open or closed badge. `spokenExtra` says it to a screen reader. */
-  children?: ReactNode;
-  spokenExtra?: string;
   /** Controls beside the row, outside its own touch area. */
   actions?: ReactNode;
   /** Drops the row's own gutters, inside a card or a padded screen. */
@@ -29,8 +26,6 @@ export const RecordRow = memo(function RecordRow({
   summary,
   onPress,
   value,
-  children,
-  spokenExtra,
   actions,
   inset,
 }: Props) {
@@ -46,7 +41,7 @@ export const RecordRow = memo(function RecordRow({
     <View style={[styles.row, !inset && styles.gutters]}>
       <Touchable
         testID={`${summary.type}-row`}
-        label={[name, sort, detail, country, value, spokenExtra].filter(Boolean).join(', ')}
+        label={[name, sort, detail, country, value].filter(Boolean).join(', ')}
         onPress={() => (onPress ?? open)(summary)}
         style={styles.body}
       >
@@ -67,7 +62,6 @@ export const RecordRow = memo(function RecordRow({
               {value}
             </Text>
           ) : null}
-          {children}
         </View>
         {value && !cramped ? (
           <Text variant="label" color="accent" style={styles.value}>

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { haptics } from '../../platform/haptics';
 import { Icon } from '../../platform/Icon';
@@ -9,12 +8,11 @@ import { Touchable } from './Touchable';
 interface Props {
   title: string;
   subtitle?: string;
-  leading?: ReactNode;
   selected: boolean;
   onPress: () => unknown;
 }
 
-export function ChoiceCard({ title, subtitle, leading, selected, onPress }: Props) {
+export function ChoiceCard({ title, subtitle, selected, onPress }: Props) {
   return (
     <Touchable
       label={subtitle ? `${title}, ${subtitle}` : title}
@@ -26,7 +24,6 @@ export function ChoiceCard({ title, subtitle, leading, selected, onPress }: Prop
       }}
       style={[styles.card, selected && styles.selected]}
     >
-      {leading}
       <View style={styles.words}>
         <Text variant="strong" color={selected ? 'onSelected' : 'title'}>
           {title}

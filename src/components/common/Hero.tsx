@@ -9,19 +9,18 @@ import { Touchable } from './Touchable';
 interface Props {
   title: string;
   subtitle?: string;
-  /** Cropped at the bottom corner; `art` takes its place. */
+  /** Cropped at the bottom corner. */
   glyph?: GlyphName;
-  art?: ReactNode;
   action?: { label: string; onPress: () => unknown };
   children?: ReactNode;
 }
 
-export function Hero({ title, subtitle, glyph, art, action, children }: Props) {
+export function Hero({ title, subtitle, glyph, action, children }: Props) {
   const cramped = useCramped();
   return (
     <View style={[styles.hero, cramped && styles.tight]}>
       <View style={styles.art} aria-hidden>
-        {art ?? (glyph && <Glyph name={glyph} size={160} color={colors.veil} />)}
+        {glyph && <Glyph name={glyph} size={160} color={colors.veil} />}
       </View>
       <View style={styles.words}>
         <Text role="heading" variant="display">

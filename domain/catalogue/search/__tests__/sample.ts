@@ -1,6 +1,6 @@
 import { CATEGORY_OF_KIND, type ProducerKind, type RecordType } from '../../kinds';
 import { aDrink, aProducer, aRegion, aVenue } from '../../packs/__tests__/samples';
-import { tablesFor } from '../../packs/tablesFor';
+import { tablesFor } from '../../packs/__tests__/tablesFor';
 import type { Catalogue, Drink, Producer, Region } from '../../records';
 import { openSearch, type Filters } from '../openSearch';
 
