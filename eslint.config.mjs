@@ -19,6 +19,11 @@ const impure = {
   regex: `^(react|@react-|node:|(${builtinModules.join('|')})$)|/(src|functions|scripts)/`,
   message: 'domain/ is pure: no React, Node or outer layer.',
 };
+const pastHooks = {
+  regex: '\\.\\./(api|storage)/',
+  allowTypeImports: true,
+  message: 'Screens and components reach the server and storage through a hook.',
+};
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const tests = ['**/__tests__/**'];
 
@@ -71,6 +76,11 @@ export default tseslint.config(
     },
   },
   { files: ['src/theme/**/*.ts'], rules: { 'no-restricted-syntax': 'off' } },
+  {
+    files: ['src/{screens,components}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: forbid(firebase, storage, device, pastHooks),
+  },
   { files: ['src/api/**/*.ts'], ignores: tests, rules: forbid(storage, device) },
   { files: ['src/storage/**/*.ts'], ignores: tests, rules: forbid(firebase, device) },
   { files: ['src/platform/**/*.{ts,tsx}'], ignores: tests, rules: forbid(firebase, storage) },

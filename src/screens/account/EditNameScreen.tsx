@@ -1,19 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { saveDisplayName } from '../../api/account';
 import { Button, FormField, Notice, Screen } from '../../components/common';
 import { useAccount } from '../../context/AccountContext';
 import { useNameForm } from '../../hooks/account/useNameForm';
-import { useAction } from '../../hooks/common/useAction';
+import { useRename } from '../../hooks/account/useRename';
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/types';
 
 export function EditNameScreen({ navigation }: ScreenProps<'EditName'>) {
   const { t } = useTranslation();
-  const { uid, displayName } = useAccount();
-  const save = useAction((name: string) => saveDisplayName(uid, name), {
-    inline: true,
-    needsConnection: true,
-  });
+  const { displayName } = useAccount();
+  const save = useRename();
   const { field, submit, dirty } = useNameForm(displayName, async (name) => {
     if (!(await save.run(name))) return;
     allowLeaving();
