@@ -1,6 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 import { isCodeKind } from '../../domain/codes';
-import type { LinkKind, LinkTarget } from '../../domain/links';
+import { linkFor, type LinkKind, type LinkTarget } from '../../domain/links';
+import { linkOrigin } from '../platform/links';
 import type { MemberParams } from './types';
 
 const SCREENS = {
@@ -25,3 +26,5 @@ export function pushFor(target: LinkTarget) {
   const { name, params } = routeFor(target);
   return StackActions.push(name, params);
 }
+
+export const linkTo = (target: LinkTarget) => linkFor(target, linkOrigin);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type { LinkTarget } from '../../../domain/links';
-import { linkTo } from '../../hooks/friends/useInviteSharing';
+import { linkTo } from '../../navigation/linkRoutes';
 import { colors } from '../../theme';
 
 // Readers need a margin of four modules, and the shortest link is 25 modules wide.

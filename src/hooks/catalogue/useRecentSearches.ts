@@ -1,14 +1,12 @@
 import { withLatest } from '../../../domain/catalogue/search/history';
 import { foldText } from '../../../domain/text';
-import { useAccount } from '../../context/AccountContext';
 import { recentSearches } from '../../storage/searchHistory';
-import { userStore } from '../../storage/stores';
-import { useStored } from '../common/useStored';
+import { useOwnStored } from '../common/useOwnStored';
 
 const NONE: string[] = [];
 
 export function useRecentSearches() {
-  const [queries, change] = useStored(userStore(useAccount().uid), recentSearches, NONE);
+  const [queries, change] = useOwnStored(recentSearches, NONE);
   return {
     queries,
     remember(query: string) {

@@ -2,14 +2,12 @@ import { useEffect, useMemo } from 'react';
 import type { RecordType } from '../../../domain/catalogue/kinds';
 import { withLatest } from '../../../domain/catalogue/search/history';
 import type { Summary } from '../../../domain/catalogue/tables';
-import { useAccount } from '../../context/AccountContext';
 import { useCatalogue } from '../../context/CatalogueContext';
 import { recentlyViewed } from '../../storage/searchHistory';
-import { userStore } from '../../storage/stores';
-import { useStored } from '../common/useStored';
+import { useOwnStored } from '../common/useOwnStored';
 
 const NONE: never[] = [];
-const useViewed = () => useStored(userStore(useAccount().uid), recentlyViewed, NONE);
+const useViewed = () => useOwnStored(recentlyViewed, NONE);
 
 /** The latest first, without those that have since left the catalogue. */
 export function useRecentlyViewed(): Summary[] {

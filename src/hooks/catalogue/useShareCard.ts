@@ -1,10 +1,10 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 import type { Summary } from '../../../domain/catalogue/tables';
+import { linkTo } from '../../navigation/linkRoutes';
 import { captureView } from '../../platform/capture';
 import { shareImage } from '../../platform/share';
 import { useAction } from '../common/useAction';
-import { linkTo } from '../friends/useInviteSharing';
 import { useContactActions } from './useContactActions';
 import { useRecordLabels } from './useRecordLabels';
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import type { FieldValues, SubmitErrorHandler, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext';
 import { haptics } from '../../platform/haptics';
-import { newId } from '../../platform/ids';
 import { useAction } from '../common/useAction';
 import { useDiscardGuard } from '../common/useDiscardGuard';
+import { useRequestIds } from '../common/useRequestIds';
 
 export interface Destination<Output> {
   /** `id` stays the same while the values do, so a retry files nothing twice. */
@@ -24,10 +24,10 @@ export function useSubmission<Values extends FieldValues, Output>(
   const navigation = useNavigation();
   const { toast } = useFeedback();
   const release = useDiscardGuard(form.formState.isDirty);
-  const ids = useRef<Record<string, string>>({});
+  const { idOf } = useRequestIds();
 
   async function deliver(output: Output) {
-    await send(output, (ids.current[JSON.stringify(output)] ??= newId()));
+    await send(output, idOf(output));
     haptics.success();
     toast(sentMessage);
     release();

@@ -2,16 +2,14 @@ import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { formatCode } from '../../../domain/codes';
-import { linkFor, type CodeTarget, type LinkTarget } from '../../../domain/links';
+import { type CodeTarget } from '../../../domain/links';
 import { useFeedback } from '../../context/FeedbackContext';
+import { linkTo } from '../../navigation/linkRoutes';
 import { captureView } from '../../platform/capture';
 import { copyText } from '../../platform/clipboard';
 import { haptics } from '../../platform/haptics';
-import { linkOrigin } from '../../platform/links';
 import { shareImage, shareText } from '../../platform/share';
 import { useAction } from '../common/useAction';
-
-export const linkTo = (target: LinkTarget) => linkFor(target, linkOrigin);
 
 export function useInviteSharing(target: CodeTarget, title: string) {
   const { t } = useTranslation();

@@ -1,15 +1,13 @@
 import { useCallback } from 'react';
 import { MAX_KEPT } from '../../../domain/friends/limits';
-import { useAccount } from '../../context/AccountContext';
 import { storedKeptCodes } from '../../storage/friends';
-import { userStore } from '../../storage/stores';
-import { useStored } from '../common/useStored';
+import { useOwnStored } from '../common/useOwnStored';
 
 const NONE: string[] = [];
 
 /** Friend codes that were typed, opened or scanned with no signal. */
 export function useKeptCodes() {
-  const [codes, change] = useStored(userStore(useAccount().uid), storedKeptCodes, NONE);
+  const [codes, change] = useOwnStored(storedKeptCodes, NONE);
   return {
     codes,
     keep: useCallback(

@@ -4,12 +4,10 @@ import { withMarked, type Play } from '../../../domain/learn/attempts';
 import type { Choice, QuizSource } from '../../../domain/learn/calls';
 import { SECOND } from '../../../domain/time';
 import { call } from '../../api/call';
-import { useAccount } from '../../context/AccountContext';
 import { haptics } from '../../platform/haptics';
 import { storedChoices } from '../../storage/learn';
-import { userStore } from '../../storage/stores';
 import { useFetched } from '../common/useFetched';
-import { useStored } from '../common/useStored';
+import { useOwnStored } from '../common/useOwnStored';
 
 const MARKING_TIMEOUT = 10 * SECOND;
 const NO_CHOICES: Choice[] = [];
@@ -22,11 +20,7 @@ export function useStartedQuiz(source: QuizSource) {
 
 /** The choice that awaits its mark in this attempt. It is kept on the phone, so a restart loses nothing. */
 function useUnmarkedChoice(attemptId: string) {
-  const [choices, change, loaded] = useStored(
-    userStore(useAccount().uid),
-    storedChoices,
-    NO_CHOICES,
-  );
+  const [choices, change, loaded] = useOwnStored(storedChoices, NO_CHOICES);
   const forget = useCallback(
     (choice: Choice) => change((all) => all.filter((each) => each !== choice)),
     [change],

@@ -42,7 +42,6 @@ export function useChallenge(challengeId: string) {
       const sure = await confirm({
         title: t('learn.challenge.leaveQuestion'),
         confirmLabel: t('learn.leave'),
-        cancelLabel: t('common.cancel'),
         danger: true,
       });
       if (!sure) return;

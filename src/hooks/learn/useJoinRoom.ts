@@ -1,28 +1,22 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatCode } from '../../../domain/codes';
-import { readCodeOrLink } from '../../../domain/links';
 import { call } from '../../api/call';
-import { linkOrigin } from '../../platform/links';
 import { useAction } from '../common/useAction';
-import { useOpenTarget } from '../friends/useOpenTarget';
+import { useTypedCode } from '../friends/useTypedCode';
 
 /** A code that came by link, QR or invite is tried at once. */
 export function useJoinRoom(linkedCode: string | undefined) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openTarget = useOpenTarget();
-  const [text, setText] = useState(linkedCode ? formatCode(linkedCode) : '');
-  const [unreadable, setUnreadable] = useState(false);
+  const typed = useTypedCode('room', linkedCode ? formatCode(linkedCode) : '');
 
   const join = useAction(
     async () => {
-      const target = readCodeOrLink('room', text, linkOrigin);
-      setUnreadable(!target);
-      if (!target) return;
-      if (target.kind !== 'room') return openTarget(target);
-      const { roomId } = await call('joinRoom', { code: target.id });
+      const code = typed.submit();
+      if (!code) return;
+      const { roomId } = await call('joinRoom', { code });
       navigation.dispatch(StackActions.replace('Room', { id: roomId }));
     },
     { inline: true },
@@ -34,12 +28,11 @@ export function useJoinRoom(linkedCode: string | undefined) {
   }, [linkedCode]);
 
   return {
-    text,
+    text: typed.text,
     join,
-    error: unreadable ? t('learn.room.badCode') : join.error,
-    type(typed: string) {
-      setText(typed);
-      setUnreadable(false);
+    error: typed.unreadable ? t('learn.room.badCode') : join.error,
+    type(text: string) {
+      typed.type(text);
       join.clearError();
     },
   };

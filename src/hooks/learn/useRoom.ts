@@ -35,7 +35,6 @@ export function useRoom(roomId: string) {
       const sure = await confirm({
         title: t(isHost ? 'learn.room.endQuestion' : 'learn.room.leaveQuestion'),
         confirmLabel: t(isHost ? 'learn.room.end' : 'learn.leave'),
-        cancelLabel: t('common.cancel'),
         danger: true,
       });
       if (!sure) return;

@@ -6,18 +6,12 @@ import {
   type Filters,
 } from '../../../domain/near_me/choices';
 import { clockOnPhone } from '../../../domain/near_me/localClock';
-import { useAccount } from '../../context/AccountContext';
 import { storedChoices } from '../../storage/nearMe';
-import { userStore } from '../../storage/stores';
-import { useStored } from '../common/useStored';
+import { useOwnStored } from '../common/useOwnStored';
 
 /** The view, radius, filters and last region, remembered for each account. */
 export function useChoices(now: number) {
-  const [stored, store, loaded] = useStored(
-    userStore(useAccount().uid),
-    storedChoices,
-    FIRST_CHOICES,
-  );
+  const [stored, store, loaded] = useOwnStored(storedChoices, FIRST_CHOICES);
   const today = clockOnPhone(now).today.number;
   return {
     loaded,

@@ -1,15 +1,13 @@
 import { useCallback } from 'react';
 import type { Draft } from '../../../domain/tasting/noteForm';
-import { useAccount } from '../../context/AccountContext';
-import { userStore } from '../../storage/stores';
 import { storedDrafts } from '../../storage/tasting';
-import { useStored } from '../common/useStored';
+import { useOwnStored } from '../common/useOwnStored';
 
 const NONE: Record<string, Draft> = {};
 
 /** Unsaved typing, by note id. */
 export function useDrafts() {
-  const [drafts, change, loaded] = useStored(userStore(useAccount().uid), storedDrafts, NONE);
+  const [drafts, change, loaded] = useOwnStored(storedDrafts, NONE);
   const setDraft = useCallback(
     (noteId: string, draft: Draft | undefined) =>
       change(({ [noteId]: _before, ...others }) =>

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { FLIGHT_LIMITS, flightPlanSchema, type FlightPlan } from '../../../domain/tasting/flights';
 import { call } from '../../api/call';
-import { newId } from '../../platform/ids';
 import { useAction } from '../common/useAction';
 import { useDiscardGuard } from '../common/useDiscardGuard';
+import { useRequestIds } from '../common/useRequestIds';
 
 export function useFlightSetup(onCreated: (flightId: string) => void) {
   const { control, handleSubmit, formState } = useForm<FlightPlan>({
@@ -16,12 +16,11 @@ export function useFlightSetup(onCreated: (flightId: string) => void) {
   const [typed, setTyped] = useState('');
   const release = useDiscardGuard(formState.isDirty || typed !== '');
   const full = drinks.length >= FLIGHT_LIMITS.drinks;
-  // The same plan sent again makes one flight. A changed plan must not be taken for a repeat.
-  const idOfPlan = useRef<Record<string, string>>({});
+  const { idOf } = useRequestIds();
 
   const create = useAction(
     async (plan: FlightPlan) => {
-      const flightId = (idOfPlan.current[JSON.stringify(plan)] ??= newId());
+      const flightId = idOf(plan);
       await call('createFlight', { ...plan, flightId });
       release();
       onCreated(flightId);

@@ -8,6 +8,7 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useTasting } from '../../context/TastingContext';
 import { haptics } from '../../platform/haptics';
 import { useAction } from '../common/useAction';
+import { useConfirmDiscard } from '../common/useDiscardGuard';
 import { useDrafts } from './useDrafts';
 import type { NoteSubject } from './useNoteSubject';
 
@@ -17,6 +18,7 @@ export function useNoteEditor(subject: NoteSubject) {
   const { t } = useTranslation();
   const { goBack } = useNavigation();
   const { confirm, toast } = useFeedback();
+  const confirmDiscard = useConfirmDiscard();
   const { notes } = useTasting();
   const { setDraft } = useDrafts();
   const [restored, setRestored] = useState(subject.draft !== undefined);
@@ -66,13 +68,7 @@ export function useNoteEditor(subject: NoteSubject) {
   });
 
   async function discardDraft() {
-    const sure = await confirm({
-      title: t('common.discard.title'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.keep'),
-      danger: true,
-    });
-    if (!sure) return;
+    if (!(await confirmDiscard())) return;
     form.reset(subject.untouched);
     setRestored(false);
     await setDraft(noteId, undefined);

@@ -1,26 +1,19 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readCodeOrLink } from '../../../domain/links';
 import { Button, Screen, Text } from '../../components/common';
 import { CodeField } from '../../components/friends';
 import { FlightInvitation } from '../../components/tasting/FlightInvitation';
-import { useOpenTarget } from '../../hooks/friends/useOpenTarget';
+import { useTypedCode } from '../../hooks/friends/useTypedCode';
 import type { ScreenProps } from '../../navigation/types';
-import { linkOrigin } from '../../platform/links';
 
 export function JoinFlightScreen({ navigation, route }: ScreenProps<'JoinFlight'>) {
   const { t } = useTranslation();
-  const openTarget = useOpenTarget();
   const code = route.params?.code;
-  const [typed, setTyped] = useState(code ?? '');
-  const [mistyped, setMistyped] = useState(false);
+  const typed = useTypedCode('flight', code ?? '');
   const title = t('tasting.flight.join');
 
   function submit() {
-    const target = readCodeOrLink('flight', typed, linkOrigin);
-    setMistyped(!target);
-    if (target?.kind === 'flight') navigation.setParams({ code: target.id });
-    else if (target) openTarget(target);
+    const submitted = typed.submit();
+    if (submitted) navigation.setParams({ code: submitted });
   }
 
   if (code) {
@@ -40,12 +33,9 @@ export function JoinFlightScreen({ navigation, route }: ScreenProps<'JoinFlight'
       <Text>{t('tasting.flight.joinHint')}</Text>
       <CodeField
         kind="flight"
-        value={typed}
-        onChangeText={(text) => {
-          setTyped(text);
-          setMistyped(false);
-        }}
-        error={mistyped ? t('tasting.flight.badCode') : undefined}
+        value={typed.text}
+        onChangeText={typed.type}
+        error={typed.unreadable ? t('tasting.flight.badCode') : undefined}
         onSubmit={submit}
       />
       <Button

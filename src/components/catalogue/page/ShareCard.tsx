@@ -5,7 +5,7 @@ import { mayBeFromSakenowa } from '../../../../domain/catalogue/pages/provenance
 import type { Summary } from '../../../../domain/catalogue/tables';
 import { useRecordLabels } from '../../../hooks/catalogue/useRecordLabels';
 import { useRegionPath } from '../../../hooks/catalogue/useRegionPath';
-import { linkTo } from '../../../hooks/friends/useInviteSharing';
+import { linkTo } from '../../../navigation/linkRoutes';
 import { colors, space } from '../../../theme';
 import { Text } from '../../common';
 import { LinkQr } from '../../friends';
