@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CatalogueGate } from '../../components/catalogue/CatalogueGate';
 import { DownloadStatus } from '../../components/catalogue/DownloadStatus';
-import { Button, Hero, ListRow, Notice, Screen } from '../../components/common';
+import { Button, ButtonRow, Hero, ListRow, Notice, Screen } from '../../components/common';
 import { useCatalogue } from '../../context/CatalogueContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useCatalogueDownload } from '../../hooks/catalogue/useCatalogueDownload';
@@ -40,20 +40,19 @@ export function CatalogueDownloadScreen() {
     ),
   });
 
-  const buttons = (
-    <>
-      {status === 'none' && (
-        <Button icon="download-outline" label={t('catalogue.download.start')} onPress={start} />
-      )}
-      {status === 'stopped' && <Button label={t('catalogue.download.resume')} onPress={start} />}
-      {status !== 'none' && (
+  const buttons = (<ButtonRow>      {status !== 'none' && (
         <Button
           variant="neutral"
           label={t(status === 'done' ? 'catalogue.download.remove' : 'common.cancel')}
           onPress={remove.run}
         />
       )}
-    </>
+    
+      {status === 'none' && (
+        <Button icon="download-outline" label={t('catalogue.download.start')} onPress={start} />
+      )}
+      {status === 'stopped' && <Button label={t('catalogue.download.resume')} onPress={start} />}
+</ButtonRow>
   );
 
   return (
