@@ -4,10 +4,11 @@ import { createBrowser } from './browse';
 import { countDocs, inAny, passing, setOfDocs, without, type Selection } from './index/docSets';
 import { isRegionKey, KEY, regionOfKey } from './index/layout';
 import { openIndex } from './index/openIndex';
+import { withoutNearMe } from './language/nearMe';
 import { createMatcher } from './query/findMatches';
 import { hitsOf, type Hits } from './query/hits';
 import { isAllUnderstood, type Match } from './query/match';
-import { readQuery, type Word } from './query/readQuery';
+import { MAX_QUERY_LENGTH, readQuery, type Word } from './query/readQuery';
 import { once, recentValues } from './remember';
 
 export interface Filters {
@@ -19,7 +20,15 @@ export interface Filters {
 export interface Results extends Record<RecordType, Hits> {
   /** Nothing matched as typed, so whatever is listed comes from a correction. */
   onlyClose(): boolean;
+  /** The query asks for what is around the user, which only Near me can tell. */
+  wantsNearMe: boolean;
 }
+
+/** Regions show above the exact matches, so "catena" must not bring up Bianco Capena. */
+const withWholeNamesCorrected = (matches: Match[]) =>
+  matches.map((found, at) =>
+    at === 0 ? found : { ...found, docs: passing(found.docs, found.ranking()[0] ?? []) },
+  );
 
 function createSearch(tables: CatalogueTables) {
   const index = openIndex(tables);
@@ -69,18 +78,25 @@ function createSearch(tables: CatalogueTables) {
   }
 
   /** With no text, lists in name order all that the filters let through. */
-  function find(text: string, filters: Filters = {}): Results {
+  function find(typed: string, filters: Filters = {}): Results {
+    const nearMe = withoutNearMe(typed.slice(0, MAX_QUERY_LENGTH));
+    const text = nearMe ?? typed;
     const words = readQuery(index, text);
     const matches = words.length > 0 || !text.trim() ? findMatches(words, scopeOf(filters)) : [];
-    const regions = once(() => hitsOf(index, 'region', regionMatches(words, matches, filters)));
+    const onlyClose = () =>
+      matches.length > 1 &&
+      RECORD_TYPES.every((type) => countDocs(matches[0]!.docs, index.current[type](), 1) === 0);
+    const regions = once(() => {
+      const shown = onlyClose() ? matches : withWholeNamesCorrected(matches);
+      return hitsOf(index, 'region', regionMatches(words, shown, filters));
+    });
     return {
       producer: hitsOf(index, 'producer', matches),
       drink: hitsOf(index, 'drink', matches),
       venue: hitsOf(index, 'venue', matches),
       region: { count: () => regions().count(), top: (limit) => regions().top(limit) },
-      onlyClose: () =>
-        matches.length > 1 &&
-        RECORD_TYPES.every((type) => countDocs(matches[0]!.docs, index.current[type](), 1) === 0),
+      onlyClose,
+      wantsNearMe: nearMe !== undefined,
     };
   }
 

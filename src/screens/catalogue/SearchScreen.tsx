@@ -58,6 +58,10 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>) {
                   open(summary);
                 }}
                 onSuggest={(type) => navigation.navigate('Suggest', { type, name: query })}
+                onNearMe={() => {
+                  settleOn(query);
+                  navigation.navigate('NearMe');
+                }}
                 onClearFilters={filtered ? () => setFilters({}) : undefined}
               />
             ) : (

@@ -4,7 +4,7 @@ import { CATEGORIES, PRODUCER_KINDS } from '../../kinds';
 import type { RegionCount } from '../browse';
 import { withLatest } from '../history';
 import { tabToShow } from '../tabs';
-import { SAMPLE, searchOf } from './sample';
+import { maker, SAMPLE, searchOf } from './sample';
 
 const search = searchOf(SAMPLE);
 const { names, find } = search;
@@ -66,6 +66,12 @@ describe('typos', () => {
     expect(find('reisling').onlyClose()).toBe(false);
   });
 
+  test('a corrected part of a region is not put above an exact match', () => {
+    const producers = [...SAMPLE.producers, maker('lusac', 'Lusac', 'winery', 'nz')];
+    expect(names('region', 'lusac')).toEqual(['Lussac Saint-Émilion']);
+    expect(searchOf({ ...SAMPLE, producers }).names('region', 'lusac')).toEqual([]);
+  });
+
   test.each([
     ['pinot nior', 'Nuit Claire'],
     ['pinotnoir', 'Nuit Claire'],
@@ -102,10 +108,32 @@ describe('plain language', () => {
     ['drink', 'india pale ale', ['Trail Ranger']],
     ['drink', 'stouts', ['Nacht']],
     ['drink', 'ginjo', ['雪の舞 純米吟醸']],
+    ['producer', 'salem, OR', ['Hole in the Wall']],
+    ['producer', 'Сент-Эмильон', ["Château d'Arcy"]],
+    ['producer', 'サンテミリオンのワイナリー', ["Château d'Arcy"]],
+    ['drink', '摩泽尔雷司令', ['Sonnenhang Kabinett']],
+    ['drink', '피노누아', ['Nuit Claire']],
+    ['drink', 'nuit claire 2016 750ml', ['Nuit Claire']],
+    ['drink', 'smooth organic shiraz', ['Old Vine']],
+    ['venue', 'Bier in der Nähe von Gent', ['Foxhole Taproom']],
+    ['drink', 'zzyzx shiraz', []],
     ['region', 'burgundy', ['Bourgogne']],
     ['region', 'german riesling', ['Germany', 'Mosel']],
   ] as const)('%ss for "%s"', (type, query, expected) =>
     expect(names(type, query)).toEqual(expected),
+  );
+
+  test.each(['meaderies near me', 'meaderies near me open now', 'Met in der Nähe', '近くのミード'])(
+    '"%s" leads to Near me',
+    (query) => {
+      expect(find(query).wantsNearMe).toBe(true);
+      expect(names('producer', query)).toEqual(names('producer', 'meadery'));
+    },
+  );
+
+  test.each(['wineries near mendoza', 'Brauereien in der Nähe von Bamberg'])(
+    '"%s" is about somewhere else',
+    (query) => expect(find(query).wantsNearMe).toBe(false),
   );
 
   const BREWERIES_IN_BELGIUM: Record<Language, string> = {

@@ -2,7 +2,13 @@ import type { RecordType } from '../../kinds';
 import type { AnyRecord } from '../../packs/catalogues';
 import type { Summary } from '../../tables';
 import { isSmallWord, lengthsOf } from '../language/smallWords';
-import { grapePhrases, regionPhrases, stylePhrases, townPhrases } from '../language/synonyms';
+import {
+  asStateCode,
+  grapePhrases,
+  regionPhrases,
+  stylePhrases,
+  townPhrases,
+} from '../language/synonyms';
 import { isUnspaced, pairsOf, phrasesOf, spellingsOf } from '../language/words';
 import { recentValues } from '../remember';
 import { FIELD, isCountry, KEY, KEY_SEPARATOR, type RegionKeyOf, type Shards } from './layout';
@@ -18,6 +24,8 @@ export const entryOf = (summary: Summary, record: AnyRecord): Entry => ({
   grapes: 'grapes' in record ? record.grapes : undefined,
   featured: 'featured' in record && record.featured,
 });
+
+const US_STATE_ID = /^us-([a-z]{2})$/;
 
 const namesOf = ({ name, aliases = [] }: Entry) => [name, ...aliases];
 
@@ -100,6 +108,8 @@ export function createIndexWriter(regionKeyOf: RegionKeyOf) {
     const key = regionKeyOf(region.id)!;
     addToSet(doc, key);
     addPhrases(key, regionPhrases(namesOf(region)));
+    const stateCode = US_STATE_ID.exec(region.id)?.[1];
+    if (stateCode) addPhrases(key, [asStateCode(stateCode)]);
     if (region.featured) addToSet(doc, KEY.featured);
     if (isCountry(region)) addToSet(doc, KEY.countries);
   }

@@ -9,6 +9,8 @@ const setOf = (...lists: Record<string, string>[]) =>
 const placeWords = setOf(lists.beforePlace);
 const smallWords = setOf(lists.beforePlace, lists.other);
 const tradeWords = setOf(lists.trade);
+const describingWords = setOf(lists.describing);
+const VINTAGE_OR_SIZE = /^((19|20)\d\d|375|750|\d+[mc]l)$/;
 
 /** "in", "from": what follows is a place. */
 export const leadsToPlace = (word: string) => placeWords().has(word);
@@ -16,6 +18,9 @@ export const leadsToPlace = (word: string) => placeWords().has(word);
 export const isSmallWord = (word: string) => smallWords().has(word);
 /** "château", "brewing": part of a name that people leave out. */
 export const isTradeWord = (word: string) => tradeWords().has(word);
+/** "peaty", "2016", "750ml": said of a drink, but not something that the catalogue records. */
+export const isDescribingWord = (word: string) =>
+  describingWords().has(word) || VINTAGE_OR_SIZE.test(word);
 
 /**
  * A name's length with and without its trade words. A name that holds every word of a query and

@@ -1,11 +1,12 @@
 import grapes from '../../../../content/catalogue/grapes.json';
 import styles from '../../../../content/catalogue/styles.json';
+import otherNames from '../../../../content/search/names.json';
 import translations from '../../../../content/search/terms.json';
 import towns from '../../../../content/search/towns.json';
 import type { Category } from '../../kinds';
 import { once } from '../remember';
 import { isSmallWord } from './smallWords';
-import { PHRASE_JOINER, phraseOf, phrasesOf, wordsOf } from './words';
+import { isUnspaced, PHRASE_JOINER, phraseOf, phrasesOf, wordsOf } from './words';
 
 interface Named {
   name: string;
@@ -13,11 +14,16 @@ interface Named {
   category?: string;
 }
 
-const TERMS: Record<string, string>[] = Object.values(translations);
+const TERMS: Record<string, string>[] = [...Object.values(translations), otherNames];
+
+/** ピノ・ノワール and 피노 누아 are also typed in one piece. */
+const alsoJoined = (name: string) => (isUnspaced(name) ? [name, name.replace(/[・ ]/g, '')] : name);
 
 /** What a kind, category, style, grape or region is called in the app's languages. */
 export const translationsOf = (term: string): string[] =>
-  TERMS.flatMap((terms) => (typeof terms[term] === 'string' ? terms[term].split(', ') : []));
+  TERMS.flatMap((terms) =>
+    typeof terms[term] === 'string' ? terms[term].split(', ') : [],
+  ).flatMap(alsoJoined);
 
 const groupsOf = (list: Named[]) =>
   once(() =>
@@ -32,6 +38,9 @@ const townGroups = once(() => towns.map((names) => ({ phrases: names.flatMap(phr
 
 /** Stored as if more words followed, a phrase suggests its records and ranks below a full one. */
 export const asHint = (phrase: string) => phrase + PHRASE_JOINER;
+
+/** "TX" and "OR" mean a state only after a town, so they are stored where no word leads. */
+export const asStateCode = (code: string) => PHRASE_JOINER + code;
 
 const holds = (phrase: string, part: string) =>
   asHint(PHRASE_JOINER + phrase).includes(asHint(PHRASE_JOINER + part));

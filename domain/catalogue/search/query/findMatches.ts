@@ -3,7 +3,7 @@ import { countDocs, without, type Selection } from '../index/docSets';
 import { isRegionKey } from '../index/layout';
 import type { SearchIndex } from '../index/openIndex';
 import { lengthOf } from '../index/termTable';
-import { isTradeWord, leadsToPlace } from '../language/smallWords';
+import { isDescribingWord, isTradeWord, leadsToPlace } from '../language/smallWords';
 import { createCorrector, LONG_WORD } from './corrections';
 import { match, type Match, type WordMatch } from './match';
 import { isUnderstood } from './readPhrases';
@@ -15,6 +15,15 @@ const SHORTEST_DOUBTED = 3;
 /** A word whose lists are longer than this is too common to be a slip itself. */
 const COMMON_WORD = 500;
 
+/** Undefined if no word is spare, or all are. */
+function relaxing(words: Word[], isSpare: (word: Word) => boolean): Word[] | undefined {
+  const relaxed = words.map((word) =>
+    !word.optional && isSpare(word) ? { ...word, optional: true } : word,
+  );
+  const changed = relaxed.some((word, at) => word !== words[at]);
+  return changed && relaxed.some(({ optional }) => !optional) ? relaxed : undefined;
+}
+
 /**
  * A last resort. "Domaine Leflaive" may be listed as "Leflaive", and "distillery tours in Ireland"
  * says enough, a thing and a place, without its "tours".
@@ -25,15 +34,15 @@ function withoutSpareWords(words: Word[]): Word[] | undefined {
     word.keys.some(isRegionKey) ||
     (word.towns.length > 0 && leadsToPlace(words[word.phraseStart - 1]?.text ?? ''));
   const saysEnough = words.some(isThing) && words.some(isPlace);
-  const relaxed = words.map((word) => {
-    const spare = saysEnough
+  return relaxing(words, (word) =>
+    saysEnough
       ? !isThing(word) && !isPlace(word)
-      : isTradeWord(word.text) && word.keys.length === 0;
-    return spare && !word.optional ? { ...word, optional: true } : word;
-  });
-  const changed = relaxed.some((word, at) => word !== words[at]);
-  return changed && relaxed.some(({ optional }) => !optional) ? relaxed : undefined;
+      : isTradeWord(word.text) && word.keys.length === 0,
+  );
 }
+
+const withoutDescribingWords = (words: Word[]) =>
+  relaxing(words, ({ text, keys }) => keys.length === 0 && isDescribingWord(text));
 
 export function createMatcher(index: SearchIndex) {
   const correct = createCorrector(index);
@@ -77,7 +86,7 @@ export function createMatcher(index: SearchIndex) {
     if (found > 0) return [asTyped, { ...corrected, docs: without(corrected.docs, asTyped.docs) }];
     if (tally(corrected) > 0) return [asTyped, corrected];
 
-    const relaxed = withoutSpareWords(words);
+    const relaxed = withoutDescribingWords(words) ?? withoutSpareWords(words);
     return relaxed ? [asTyped, ...findMatches(relaxed, scope)] : [asTyped];
   };
 }

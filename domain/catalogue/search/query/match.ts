@@ -1,7 +1,7 @@
 import { inAny, isEmpty, passing, type DocSet, type Selection, type Test } from '../index/docSets';
 import { isRegionKey, KEY } from '../index/layout';
 import type { SearchIndex } from '../index/openIndex';
-import { leadsToPlace, lengthsOf } from '../language/smallWords';
+import { isDescribingWord, leadsToPlace, lengthsOf } from '../language/smallWords';
 import { once } from '../remember';
 import { evidenceFor, placesOf, type Evidence } from './evidence';
 import { isUnderstood } from './readPhrases';
@@ -46,7 +46,8 @@ function prepositionBefore(clues: Clue[], { phraseStart }: Word): Clue | undefin
 function rankingOf(index: SearchIndex, clues: Clue[], described: boolean): Test[] {
   const needed = clues.filter(({ word }) => !word.optional);
   if (!needed[0]) return [];
-  const { full, core } = lengthsOf(clues.map(({ word }) => word.text));
+  const ofName = clues.filter(({ word }) => !(word.optional && isDescribingWord(word.text)));
+  const { full, core } = lengthsOf(ofName.map(({ word }) => word.text));
   const asLong = index.withKeys([KEY.fullLength(full)]);
   const asLongInCore = index.withKeys([KEY.coreLength(core)]);
   const whole = needed.map((clue) => clue.whole);

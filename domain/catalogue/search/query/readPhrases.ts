@@ -3,6 +3,7 @@ import type { SearchIndex } from '../index/openIndex';
 import { hasField } from '../index/postings';
 import { exactly, valuesIn } from '../index/termTable';
 import { isSmallWord } from '../language/smallWords';
+import { asStateCode } from '../language/synonyms';
 import { isUnspaced, PHRASE_JOINER, phraseOf } from '../language/words';
 
 const SHORTEST_BEGINNING = 3;
@@ -86,6 +87,9 @@ export function readPhrases(index: SearchIndex, words: string[], unfinished: boo
         meaning.hintedKeys = meaning.hintedKeys.concat(keys);
         if (isTown) meaning.hintedTowns.push(prefix);
       }
+    }
+    if (meanings[start - 1]?.towns.length) {
+      meanings[start]!.hintedKeys.push(...keysOf(index, exactly(asStateCode(words[start]!))));
     }
     start = next;
   }

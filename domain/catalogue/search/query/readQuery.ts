@@ -8,6 +8,8 @@ import { readPhrases, type Meaning } from './readPhrases';
 export const MAX_QUERY_LENGTH = 200;
 const MAX_WORDS = 16;
 const LONGEST_PARTICLE = 3;
+/** Without its umlaut, German "near" would be the Nahe wine region. */
+const GERMAN_NEAR = /\bnähe /gi;
 
 /** One word of a query, and every way in which a record may hold it. */
 export interface Word extends Meaning {
@@ -48,7 +50,7 @@ function splitRun({ phrases }: SearchIndex, run: string): string[] {
 }
 
 export function readQuery(index: SearchIndex, query: string): Word[] {
-  const text = query.slice(0, MAX_QUERY_LENGTH);
+  const text = query.slice(0, MAX_QUERY_LENGTH).replace(GERMAN_NEAR, 'bei ');
   const typed = wordsOf(text);
   const speltOut = withUmlautsSpeltOut(text);
   const respelt = speltOut === text.toLowerCase() ? typed : wordsOf(speltOut);

@@ -5,7 +5,7 @@ import type { Results } from '../../../../domain/catalogue/search/openSearch';
 import { TABS, tabToShow, type Tab } from '../../../../domain/catalogue/search/tabs';
 import type { Summary } from '../../../../domain/catalogue/tables';
 import { space } from '../../../theme';
-import { Text, UnderlineTabs, WordButton } from '../../common';
+import { Button, Text, UnderlineTabs, WordButton } from '../../common';
 import { HitList } from './HitList';
 import { NoMatches } from './NoMatches';
 import { RegionMatches } from './RegionMatches';
@@ -16,10 +16,18 @@ interface Props {
   question: string;
   onOpen: (summary: Summary) => void;
   onSuggest: (type: Tab) => void;
+  onNearMe: () => void;
   onClearFilters?: () => void;
 }
 
-export function SearchResults({ results, question, onOpen, onSuggest, onClearFilters }: Props) {
+export function SearchResults({
+  results,
+  question,
+  onOpen,
+  onSuggest,
+  onNearMe,
+  onClearFilters,
+}: Props) {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState<{ tab: Tab; question?: string }>({ tab: 'producer' });
   const tab = chosen.question === question ? chosen.tab : tabToShow(results, chosen.tab);
@@ -38,6 +46,11 @@ export function SearchResults({ results, question, onOpen, onSuggest, onClearFil
 
   return (
     <>
+      {results.wantsNearMe && (
+        <View style={styles.nearMe}>
+          <Button icon="location" label={t('search.hero.action')} onPress={onNearMe} />
+        </View>
+      )}
       <RegionMatches hits={results.region} question={question} onPress={onOpen} />
       <UnderlineTabs
         tabs={TABS.map((key) => ({
@@ -60,6 +73,7 @@ export function SearchResults({ results, question, onOpen, onSuggest, onClearFil
 }
 
 const styles = StyleSheet.create({
+  nearMe: { paddingHorizontal: space.xl, paddingVertical: space.xs },
   note: {
     flexDirection: 'row',
     alignItems: 'center',
