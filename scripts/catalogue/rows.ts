@@ -18,6 +18,7 @@ export interface RowOrigin {
 }
 
 export interface DrinkRow extends RowOrigin {
+  aliases?: string[];
   category: Category;
   style?: string;
   grapes?: string[];

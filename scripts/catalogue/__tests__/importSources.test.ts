@@ -2,6 +2,7 @@ import { CATEGORIES, collectionOf, RECORD_TYPES } from '../../../domain/catalogu
 import { recordSchemas } from '../../../domain/catalogue/records';
 import grapes from '../../../content/catalogue/grapes.json';
 import styles from '../../../content/catalogue/styles.json';
+import { distanceKm } from '../../../domain/near_me/geo';
 import { countCatalogue } from '../counts';
 import { importOsmExport } from '../importers/osmExport';
 import { importStarter } from '../importers/starter';
@@ -29,14 +30,26 @@ describe('the starter catalogue', () => {
     expect(alone.report.entries).toEqual([]);
   });
 
-  it('places every producer and region, marks positions approximate and gives no visiting details', () => {
-    const { producers, venues, regions } = alone.catalogue;
-    expect(venues).toHaveLength(producers.length);
+  it('places every venue and region, marks positions approximate and gives no visiting details', () => {
+    const { venues, regions } = alone.catalogue;
+    expect(venues).toHaveLength(starter.producers!.filter(({ noVenue }) => !noVenue).length);
     expect(venues.filter((v) => !v.approximate || v.hours || v.phone || v.address)).toEqual([]);
     expect(regions.filter(({ centre }) => !centre)).toEqual([]);
   });
 
-  it('hangs a New World region under its state', () => {
+  it('places a producer in its own village', () => {
+    const [ardbeg, bowmore] = ['Ardbeg', 'Bowmore'].flatMap(alone.venuesOf);
+    expect(distanceKm(ardbeg!, bowmore!)).toBeGreaterThan(12);
+  });
+
+  it("keeps a drink's name in its own script", () => {
+    expect(alone.drinksOf('Asahi Shuzo').flatMap(({ aliases }) => aliases)).toContain(
+      '久保田 萬寿',
+    );
+  });
+
+  it('hangs a region under its state, so that a search of the state takes it in', () => {
+    expect(alone.regionsOf('Paulaner')).toEqual(['Upper Bavaria', 'Bavaria', 'Germany']);
     expect(alone.pathOf('ca-okanagan-valley')).toEqual([
       'Okanagan Valley',
       'British Columbia',

@@ -18,7 +18,7 @@ const TRADE_WORDS = wordSet(`
 
 const SMALL_WORDS = wordSet(`
   the and et und y e de du des del della di da do d l la le les el il
-  co company inc llc ltd limited corp plc pty gmbh ag kg eg gbr sa sl srl spa sarl scea earl nv bv
+  co company inc llc ltd limited corp plc pbc pty gmbh ag kg eg gbr sa sl srl spa sarl scea earl nv bv
   zrt kft international`);
 
 /** Château Latour and Domaine Latour are different houses. */

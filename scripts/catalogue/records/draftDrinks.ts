@@ -27,7 +27,7 @@ export function draftDrinks(
         name,
         aliases: otherNames(
           name,
-          drinks.map((drink) => drink.name),
+          drinks.flatMap((drink) => [drink.name, ...(drink.aliases ?? [])]),
         ),
         country: producer.country,
         producerId: producer.id,

@@ -35,15 +35,16 @@ export const starterProducerSchema = z.strictObject({
   country,
   town: name,
   state: state.optional(),
-  /** The gazetteer lacks or misplaces its town, so the town `near` it gives the position. */
-  unlocated: z.boolean().optional(),
+  /** Gives the position where the gazetteers lack or misplace its own town. */
   near: name.optional(),
+  noVenue: z.boolean().optional(),
   region: key.optional(),
   website,
   description,
   drinks: z.array(
     z.strictObject({
       name,
+      aliases: names.optional(),
       category,
       style: name,
       grapes: names.optional(),
