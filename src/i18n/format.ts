@@ -1,5 +1,9 @@
 import { deviceLocale } from '../platform/locale';
 import { i18next } from '.';
+import regionNames from './regionNames.json';
+
+/** By language and id. The catalogue names Japan's prefectures in Latin letters. */
+const REGION_NAMES: Record<string, Record<string, string> | undefined> = regionNames;
 
 /** The app's language with the phone's region, so English in Britain gets British dates. */
 function localeOf(language: string): string {
@@ -33,6 +37,7 @@ function makeFormat(language: string) {
     money: (amount: number, currency: string) =>
       new Intl.NumberFormat(locale, { style: 'currency', currency }).format(amount),
     country: (code: string): string => i18next.getResource(language, 'countries', code) ?? code,
+    region: ({ id, name }: { id: string; name: string }) => REGION_NAMES[language]?.[id] ?? name,
   };
 }
 

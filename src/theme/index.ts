@@ -42,6 +42,15 @@ export const categoryColors: Record<Category | 'other', string> = {
   other: '#95a5a6',
 };
 
+/** What is in the glass, in the pictures of drinks. */
+export const hueColors = {
+  straw: '#dcc65c',
+  pink: '#f7a1a8',
+  amber: '#cf7a26',
+  black: '#2b160c',
+  clear: '#bfdde6',
+};
+
 export const space = {
   xs: 4,
   sm: 8,

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { hueOf } from '../../../domain/catalogue/hue';
 import {
   CATEGORY_OF_KIND,
   type Category,
@@ -10,33 +11,38 @@ import {
 import { bucketOf } from '../../../domain/catalogue/packs/summaryLayout';
 import type { Summary } from '../../../domain/catalogue/tables';
 import { radius } from '../../theme';
+import { DRINK_ART } from './art/drinks';
 import { BACKDROP, LANDSCAPE_BOX, REGION_ART } from './art/landscapes';
 import { paletteOf, type Shape, type Tint } from './art/shapes';
-import { DRINK_ART, PRODUCER_ART, VENUE_PIN } from './art/subjects';
+import { PRODUCER_ART, VENUE_PIN } from './art/subjects';
 
 interface Props {
   /** Without it, a `kind` draws the producer and a `category` the drink. */
   type?: RecordType;
   kind?: ProducerKind;
   category?: Category | null;
-  /** Chooses among a region's landscapes. */
+  /** Colours what is in the glass. */
+  drinkStyle?: string;
+  /** Chooses among the pictures of a region or a producer. */
   id?: string;
   /** The side of a rounded thumbnail. Without it, the picture fills its parent. */
   size?: number;
 }
 
 /** `<KindArt {...artOf(summary)} />` */
-export const artOf = ({ type, kind, categories, id }: Summary): Props => ({
+export const artOf = ({ type, kind, categories, style, id, producerId }: Summary): Props => ({
   type,
   kind,
   category: categories[0],
-  id,
+  drinkStyle: style,
+  id: producerId ?? id,
 });
 
 function shapesOf(type: RecordType, kind: ProducerKind, tint: Tint, id: string): Shape[] {
-  if (type === 'region') return REGION_ART[tint][bucketOf(id, REGION_ART[tint].length)]!;
+  const oneOf = (pictures: Shape[][]) => pictures[id ? bucketOf(id, pictures.length) : 0]!;
+  if (type === 'region') return oneOf(REGION_ART[tint]);
   if (type === 'drink') return [...BACKDROP, ...DRINK_ART[tint]];
-  return [...BACKDROP, ...PRODUCER_ART[kind], ...(type === 'venue' ? VENUE_PIN : [])];
+  return [...BACKDROP, ...oneOf(PRODUCER_ART[kind]), ...(type === 'venue' ? VENUE_PIN : [])];
 }
 
 /** The catalogue has no photographs, so every record gets a drawing. */
@@ -44,11 +50,12 @@ export const KindArt = memo(function KindArt({
   kind,
   type = kind ? 'producer' : 'drink',
   category,
+  drinkStyle,
   id = '',
   size,
 }: Props) {
   const tint = (kind && type !== 'drink' ? CATEGORY_OF_KIND[kind] : category) ?? 'other';
-  const palette = paletteOf(tint);
+  const palette = paletteOf(tint, category && drinkStyle ? hueOf(category, drinkStyle) : undefined);
   return (
     <View
       aria-hidden

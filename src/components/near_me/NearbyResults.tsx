@@ -8,6 +8,7 @@ import { useMapHealth } from '../../hooks/near_me/useMapHealth';
 import { useNearby } from '../../hooks/near_me/useNearby';
 import type { Origin } from '../../hooks/near_me/useOrigin';
 import { colors, space } from '../../theme';
+import { SakenowaCredit } from '../catalogue/SakenowaCredit';
 import { Notice } from '../common';
 import { NearbyMap } from './NearbyMap';
 import { NothingNearby } from './NothingNearby';
@@ -70,9 +71,17 @@ export function NearbyResults(props: Props) {
     </>
   );
 
+  const sake = nearby.matches.concat(nearby.unknown).find(({ kind }) => kind === 'sake_brewery');
+  const credit = sake && <SakenowaCredit underList shown={[describe(sake).venue]} />;
+
   if (!map.shown && !empty) {
     const search = JSON.stringify([origin.region?.id, origin.centre === origin.home, km, filters]);
-    return <PlaceList search={search} header={caption} {...{ nearby, describe, onOpen }} />;
+    return (
+      <>
+        <PlaceList search={search} header={caption} {...{ nearby, describe, onOpen }} />
+        {credit}
+      </>
+    );
   }
   return (
     <>
@@ -97,6 +106,7 @@ export function NearbyResults(props: Props) {
       ) : (
         empty
       )}
+      {credit}
     </>
   );
 }

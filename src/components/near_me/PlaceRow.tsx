@@ -5,7 +5,7 @@ import type { Listing } from '../../hooks/near_me/useNearby';
 import { Icon } from '../../platform/Icon';
 import { colors, space } from '../../theme';
 import { CategoryBadge } from '../catalogue/CategoryBadge';
-import { KindArt } from '../catalogue/KindArt';
+import { artOf, KindArt } from '../catalogue/KindArt';
 import { Text, Touchable } from '../common';
 import { StatusLine } from './StatusLine';
 
@@ -20,12 +20,14 @@ export function PlaceRow({ listing, onOpen, style }: Props) {
   const cramped = useCramped();
   const { venue, distance, status, saved, visited } = listing;
   const { name, town, kind = 'other' } = venue;
+  const caveat = listing.unplaced && t('nearMe.distance.unplaced');
   const marks = [saved && t('nearMe.filter.saved'), visited && t('nearMe.filter.visited')];
   const spoken = [
     name,
     t(`common.kind.${kind}`),
     town,
     distance,
+    caveat,
     status.label,
     status.detail,
     ...marks,
@@ -43,7 +45,7 @@ export function PlaceRow({ listing, onOpen, style }: Props) {
       onPress={() => onOpen(venue.id)}
       style={[styles.row, style]}
     >
-      <KindArt kind={kind} size={cramped ? 44 : 64} />
+      <KindArt {...artOf(venue)} type="producer" size={cramped ? 44 : 64} />
       <View style={styles.words}>
         <View style={styles.line}>
           <Text variant="strong" style={styles.name}>
@@ -61,6 +63,7 @@ export function PlaceRow({ listing, onOpen, style }: Props) {
           {visited && <Icon name="checkmark-circle" size={14} color={colors.accent} />}
         </View>
         <StatusLine status={status} />
+        {caveat && <Text variant="caption">{caveat}</Text>}
       </View>
     </Touchable>
   );

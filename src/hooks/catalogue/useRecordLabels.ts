@@ -14,9 +14,13 @@ export function useRecordLabels() {
     if (type === 'region' && isCountry(summary)) return { name: country, detail: '', country: '' };
 
     const region = regionId && type !== 'drink' ? tables?.summary('region', regionId) : undefined;
-    const place = region && !isCountry(region) ? region.name : undefined;
+    const place = region && !isCountry(region) ? format.region(region) : undefined;
     const maker = type === 'venue' && name.includes(producerName ?? '') ? undefined : producerName;
-    const parts = [maker, style, town, place === town ? undefined : place];
-    return { name, detail: parts.filter(Boolean).join(' · '), country };
+    const parts = [maker, style, place && town === region?.name ? undefined : town, place];
+    return {
+      name: type === 'region' ? format.region(summary) : name,
+      detail: parts.filter(Boolean).join(' · '),
+      country,
+    };
   };
 }

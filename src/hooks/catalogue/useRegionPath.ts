@@ -10,9 +10,12 @@ const listed = (names: (string | undefined)[]) => [...new Set(names.filter(Boole
 /** Where a record is: `path` names every region around it, and `place` is the short form. */
 export function useRegionPath(summary: Summary) {
   const { tables } = useCatalogue();
-  const { country } = useRecordLabels()(summary);
+  const labelsOf = useRecordLabels();
+  const { country } = labelsOf(summary);
   const regions = useMemo(() => (tables ? regionsAround(tables, summary) : []), [tables, summary]);
-  const names = regions.filter((region) => !isCountry(region)).map(({ name }) => name);
+  const names = regions
+    .filter((region) => !isCountry(region))
+    .map((region) => labelsOf(region).name);
   return {
     region: regions[0],
     path: listed([...names, country]),

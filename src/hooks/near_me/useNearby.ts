@@ -16,6 +16,8 @@ import type { Origin } from './useOrigin';
 export interface Listing {
   venue: Summary;
   distance: string;
+  /** The distance is to a town's centre, which may be far from the door. */
+  unplaced: boolean;
   status: StatusText;
   saved: boolean;
   visited: boolean;
@@ -48,6 +50,7 @@ export function useNearby(tables: CatalogueTables, origin: Origin, choices: Choi
       return {
         venue: summaryOfPlace(tables, place),
         distance: distanceText.distance(distanceKm(fix ?? centre, place), approximate),
+        unplaced: !!place.approximate,
         status: freeText ? { tone: 'muted', label: freeText } : hoursText.status(status),
         saved: isMarked(marks.saved, place),
         visited: isMarked(marks.visited, place),

@@ -23,6 +23,7 @@ export function DiscoverScreen() {
         glyph="map-marker-radius"
         action={{ label: t('search.hero.action'), onPress: () => navigation.navigate('NearMe') }}
       />
+      <DownloadOffer />
       <Section title={t('search.categories')}>
         <CategoryGrid onPress={(category) => navigation.navigate('Search', { category })} />
       </Section>
@@ -42,7 +43,6 @@ export function DiscoverScreen() {
         </CatalogueGate>
       </Section>
       <RecentlyViewed />
-      <DownloadOffer />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SAVE_KINDS, type Save, type SaveKind } from '../../../domain/tasting/saves';
 import { CatalogueGate } from '../../components/catalogue/CatalogueGate';
 import { RecordRow } from '../../components/catalogue/RecordRow';
+import { SakenowaCredit } from '../../components/catalogue/SakenowaCredit';
 import { EmptyState, IconButton, ListRow, Screen, UnderlineTabs } from '../../components/common';
 import { SAVE_ICONS } from '../../components/tasting/SaveButtons';
 import { useAction } from '../../hooks/common/useAction';
@@ -52,6 +53,14 @@ export function SavedScreen({ navigation }: ScreenProps<'Saved'>) {
                 />
               );
             }}
+            ListFooterComponent={
+              <SakenowaCredit
+                underList
+                shown={ofKind(kind).flatMap(
+                  (save) => tables.summary(save.targetType, save.targetId) ?? [],
+                )}
+              />
+            }
             ListEmptyComponent={
               <EmptyState
                 icon={`${SAVE_ICONS[kind]}-outline`}

@@ -12,7 +12,12 @@ const STARS = [-150, -96, -58, -34, -12, 134, 152, 181, 216, 270]
 export const BACKDROP: Shape[] = [
   ['glow', disc(60, 60, 47) + FAR_HILLS],
   ['soft', STARS],
-  ['deep', [-112, -42, -30, -16, 138, 152, 166, 232].map((x, index) => poplar(x, 99, 22 + ((index * 7) % 16))).join('')],
+  [
+    'deep',
+    [-112, -42, -30, -16, 138, 152, 166, 232]
+      .map((x, index) => poplar(x, 99, 22 + ((index * 7) % 16)))
+      .join(''),
+  ],
   ['dark', box(-240, 98, 600, 22)],
 ];
 
@@ -39,15 +44,17 @@ const FARMHOUSE: Shape[] = [
   ['dark', arch(34, 76, 2.5, 9) + poplar(17, 78, 24) + poplar(66, 77, 19) + poplar(140, 84, 20)],
 ];
 
-const VILLAGE: Shape[] = [
+const STEEPLE: Shape[] = [
   ...SKY,
   ['deep', FAR_HILLS],
   ['shade', 'M-240 86q90-16 180-6q50-2 70-14t60 2t110 10t180 8z'],
   ['soft', box(18, 56, 16, 11) + box(44, 55, 16, 12)],
   ['light', box(33, 42, 11, 25)],
   ['main', 'M31 43l7.5-15l7.5 15zM16 57l4-6h13v6zM44 56v-6h13l5 6z'],
-  ['dark', arch(38.5, 52, 1.8, 6) + arch(38.5, 67, 2.5, 8) + poplar(67, 72, 18) + poplar(-20, 80, 20)],
-  ...FIELDS,
+  [
+    'dark',
+    arch(38.5, 52, 1.8, 6) + arch(38.5, 67, 2.5, 8) + poplar(67, 72, 18) + poplar(-20, 80, 20),
+  ],
 ];
 
 const PEAKS: Shape[] = [
@@ -72,6 +79,8 @@ const ORCHARD: Shape[] = [
 ];
 
 const FARM = [...FARMHOUSE, ...FIELDS];
+const VILLAGE = [...STEEPLE, ...FIELDS];
+const RIVERSIDE = [...STEEPLE, ...WATER];
 const SHORE = [...FARMHOUSE, ...WATER];
 const LAKE = [...PEAKS, ...WATER];
 const HIGH_FIELDS = [...PEAKS, ...FIELDS];
@@ -79,8 +88,8 @@ const HIGH_FIELDS = [...PEAKS, ...FIELDS];
 /** A region gets one of its category's landscapes. */
 export const REGION_ART: Record<Tint, Shape[][]> = {
   wine: [FARM, VILLAGE],
-  beer: [FARM],
-  spirits: [SHORE],
+  beer: [FARM, VILLAGE],
+  spirits: [SHORE, RIVERSIDE],
   sake: [HIGH_FIELDS, LAKE],
   mead: [ORCHARD],
   cider: [ORCHARD],

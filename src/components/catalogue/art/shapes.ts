@@ -1,4 +1,5 @@
-import { categoryColors, colors } from '../../../theme';
+import type { Hue } from '../../../../domain/catalogue/hue';
+import { categoryColors, colors, hueColors } from '../../../theme';
 
 export type Tint = keyof typeof categoryColors;
 
@@ -11,10 +12,13 @@ function mix(from: string, to: string, share: number): string {
 }
 
 /** Every picture is drawn in shades of its category's colour, or of the app's own. */
-export function paletteOf(tint: Tint) {
+export function paletteOf(tint: Tint, hue?: Hue) {
   const main = tint === 'other' ? colors.accent : categoryColors[tint];
   const dusk = (share: number) => mix(main, colors.band, share);
+  const liquid = hue ? hueColors[hue] : main;
   return {
+    liquid,
+    bottled: mix(liquid, colors.band, 0.3),
     light: mix(main, colors.white, 0.8),
     soft: mix(main, colors.white, 0.4),
     main,

@@ -1,16 +1,16 @@
 import type { ProducerKind } from '../../../../domain/catalogue/kinds';
-import { arch, box, disc, hexagon, type Shape, type Tint } from './shapes';
+import { arch, box, disc, poplar, type Shape } from './shapes';
 
 // Each subject fits a square of 120 and stands on y = 98.
 
-const BARREL: Shape[] = [
+export const BARREL: Shape[] = [
   ['main', 'M41 34h38q14 32 0 64h-38q-14-32 0-64z'],
   ['shade', 'M52 35q-6 31 0 62M68 35q6 31 0 62', 1.5],
   ['light', 'M37 48h46M37 84h46', 4],
   ['dark', disc(60, 66, 3.5)],
 ];
 
-export const PRODUCER_ART: Record<ProducerKind, Shape[]> = {
+const EMBLEMS: Record<ProducerKind, Shape[]> = {
   winery: [
     ['soft', box(36, 60, 48, 38)],
     ['shade', 'M36 61l7-17h34l7 17z'],
@@ -26,7 +26,12 @@ export const PRODUCER_ART: Record<ProducerKind, Shape[]> = {
     ['shade', box(30, 74, 60, 24)],
     ['light', 'M28 74h64M54 34h12M54 17h12', 3.5],
     ['soft', 'M37 66q3-6 9-9', 2],
-    ['light', disc(60, 60, 7.5) + disc(18, 53, 6) + [38, 49, 60, 71, 82].map((x) => disc(x, 83, 1.3)).join('')],
+    [
+      'light',
+      disc(60, 60, 7.5) +
+        disc(18, 53, 6) +
+        [38, 49, 60, 71, 82].map((x) => disc(x, 83, 1.3)).join(''),
+    ],
     ['deep', disc(60, 60, 5)],
     ['dark', 'M18 53l2.5-3', 1.4],
   ],
@@ -62,61 +67,106 @@ export const PRODUCER_ART: Record<ProducerKind, Shape[]> = {
     ['soft', 'M47 98l2-34h7l2 34z'],
     ['shade', disc(33, 56, 15) + disc(71, 56, 15) + disc(52, 58, 15)],
     ['main', disc(41, 42, 16) + disc(62, 39, 18)],
-    ['light', [disc(38, 40, 3.6), disc(60, 31, 3.6), disc(70, 46, 3.6), disc(51, 53, 3.6), disc(30, 59, 3.6), disc(66, 63, 3.6), disc(34, 94.5, 3.6)].join('')],
+    [
+      'light',
+      [
+        disc(38, 40, 3.6),
+        disc(60, 31, 3.6),
+        disc(70, 46, 3.6),
+        disc(51, 53, 3.6),
+        disc(30, 59, 3.6),
+        disc(66, 63, 3.6),
+        disc(34, 94.5, 3.6),
+      ].join(''),
+    ],
     ['main', 'M79 72h17q6 13 0 26h-17q-6-13 0-26z'],
     ['light', 'M77.5 79h20M77.5 91h20', 2.2],
   ],
   other: BARREL,
 };
 
-export const DRINK_ART: Record<Tint, Shape[]> = {
-  wine: [
-    ['shade', 'M39 18h9v22c0 6 8 7 8 17v38q0 3-3 3h-19q-3 0-3-3v-38c0-10 8-11 8-17z'],
-    ['main', box(38.5, 17, 10, 14)],
-    ['light', box(31, 63, 25, 23)],
-    ['main', disc(41, 72, 2.4) + disc(46, 72, 2.4) + disc(43.5, 76.5, 2.4)],
-    ['light', 'M68 42h22c6 17 3 32-11 33c-14-1-17-16-11-33z'],
-    ['main', 'M67.5 56h23c1 9-3 16-11.5 16.5s-12.5-7.5-11.5-16.5z'],
-    ['light', 'M79 74v22M70 97h18', 2.4],
+const CASK_ENDS = [
+  [43, 81],
+  [77, 81],
+  [60, 52],
+] as const;
+const CASKS: Shape[] = [
+  ['light', CASK_ENDS.map(([x, y]) => disc(x, y, 16.5)).join('')],
+  ['main', CASK_ENDS.map(([x, y]) => disc(x, y, 13.5)).join('')],
+  ['shade', CASK_ENDS.map(([x, y]) => `M${x - 5} ${y - 12}v24m10-24v24`).join(''), 1.3],
+  ['dark', CASK_ENDS.map(([x, y]) => disc(x, y + 6, 2.2)).join('')],
+];
+
+const berries = (...centres: [x: number, y: number][]) =>
+  centres.map(([x, y]) => disc(x, y, 7.5)).join('');
+const GRAPES: Shape[] = [
+  ['light', 'M60 42q0-14-8-20M57 29q-10 3-16-2', 2.5],
+  ['light', 'M61 35q2-18 26-14q-4 18-26 14z'],
+  ['shade', berries([52, 48], [84, 48], [44, 62], [68, 76])],
+  ['main', berries([36, 48], [76, 62], [52, 76], [60, 90])],
+  ['soft', berries([68, 48], [60, 62])],
+];
+
+const VILLA: Shape[] = [
+  ['shade', poplar(96, 98, 56) + poplar(20, 98, 36)],
+  ['soft', box(48, 66, 38, 32)],
+  ['light', box(29, 46, 24, 52)],
+  ['main', 'M25 47l16-13l16 13zM53 56h28l9 11h-37z'],
+  ['dark', arch(61.5, 98, 5, 20) + arch(76.5, 98, 5, 20)],
+  ['deep', arch(36.5, 63, 2.6, 10) + arch(45.5, 63, 2.6, 10) + box(37.5, 74, 7, 10)],
+];
+
+const HOP_CONE: Shape[] = [
+  ['light', 'M60 32q0-10 9-13', 3],
+  ['shade', 'M48 76h24q0 14-12 21q-12-7-12-21z'],
+  ['main', 'M40 60h40q3 18-5 27q-11-3-15-12q-4 9-15 12q-8-9-5-27z'],
+  ['shade', 'M40 42h40q9 14 5 30q-16-1-25-14q-9 13-25 14q-4-16 5-30z'],
+  [
+    'soft',
+    'M48 50h24q1 16-12 25q-13-9-12-25zM60 29q24 0 27 26q-18 1-27-12q-9 13-27 12q3-26 27-26z',
   ],
-  beer: [
-    ['soft', 'M76 52h8q8 0 8 8v14q0 8-8 8h-8', 6],
-    ['main', 'M32 40h46v53q0 5-5 5h-36q-5 0-5-5z'],
-    ['shade', 'M43 62v25M55 62v25M67 62v25', 4],
-    ['light', disc(36, 38, 9) + disc(49, 32, 11) + disc(64, 33, 10) + disc(74, 39, 8) + box(36, 36, 38, 11)],
-    ['light', 'M39 44v8M49 44v4', 7],
+  ['light', 'M60 29q20 12 0 29q-20-17 0-29z'],
+];
+
+const BREWHOUSE: Shape[] = [
+  ['shade', 'M82 98l2-68h8l2 68z'],
+  ['soft', box(60, 68, 38, 30) + disc(84, 22, 4) + disc(75, 17, 2.8)],
+  ['light', 'M24 98v-44h7v-8h7v-8h14v8h7v8h7v44z'],
+  ['main', 'M66 59h28l7 10h-35z' + disc(45, 53, 5)],
+  ['dark', arch(45, 98, 8, 19)],
+  [
+    'deep',
+    [32, 45, 58].map((x) => arch(x, 74, 2.8, 10)).join('') +
+      box(72, 77, 7, 11) +
+      box(85, 77, 7, 11),
   ],
-  spirits: [
-    ['soft', 'M38 30h12v10q16 2 16 12v42q0 4-4 4h-36q-4 0-4-4v-42q0-10 16-12z'],
-    ['shade', box(25.5, 55, 37, 39)],
-    ['main', box(36, 20, 16, 11)],
-    ['light', 'M44 62l11 12l-11 12l-11-12zM71 66h30l-3 32h-24z'],
-    ['main', 'M74.5 77h23l-1.5 15h-20z'],
-    ['soft', 'M80 74l10-3l3 10l-10 3z'],
-  ],
-  sake: [
-    ['light', 'M37 24h20c-9 14-1 20 7 32c9 15 6 34-3 42h-28c-9-8-12-27-3-42c8-12 16-18 7-32z'],
-    ['main', disc(47, 74, 10)],
-    ['shade', 'M41 37h12', 3],
-    ['main', 'M73 78h28q-1 13-9 16v4h-10v-4q-8-3-9-16z'],
-    ['light', 'M73.5 78h27', 3],
-  ],
-  mead: [
-    ['light', 'M24 34h42c0 24-7 33-17 36v18q1 6 12 7v3h-32v-3q11-1 12-7v-18c-10-3-17-12-17-36z'],
-    ['main', 'M28 43h34c-2 15-8 23-17 23s-15-8-17-23z'],
-    ['shade', 'M40 77h10', 4],
-    ['main', hexagon(76, 89) + hexagon(85, 73.5)],
-    ['shade', hexagon(94, 89)],
-  ],
-  cider: [
-    ['light', 'M27 28h38l-5 70h-28z'],
-    ['main', 'M31 40h30l-4 53h-22z'],
-    ['light', disc(41, 53, 1.8) + disc(51, 62, 2.2) + disc(43, 74, 1.6) + disc(49, 83, 1.3)],
-    ['shade', 'M81 68c14-8 24 6 17 20c-5 11-11 11-17 9c-6 2-12 2-17-9c-7-14 3-28 17-20z'],
-    ['soft', 'M82 63q2-11 14-10q-2 11-14 10z'],
-    ['light', 'M81 69q0-6-3-10M68 80q0-5 4-6', 2],
-  ],
-  other: BARREL,
+];
+
+const KILN: Shape[] = [
+  ['soft', box(56, 74, 44, 24)],
+  ['shade', 'M56 63h39l8 12h-47z' + box(38, 36, 12, 8)],
+  ['light', box(24, 66, 40, 32)],
+  ['main', 'M20 67q13-9 17-24h14q4 15 17 24zM31 37q10-4 13-17q3 13 13 17z'],
+  ['dark', arch(44, 98, 6, 20)],
+  ['deep', [70, 80, 90].map((x) => box(x, 81, 5, 8)).join('')],
+];
+
+const STRAW_CASK: Shape[] = [
+  ['light', 'M36 38h48q6 0 6 8l-3 46q0 6-6 6h-42q-6 0-6-6l-3-46q0-8 6-8z'],
+  ['main', disc(60, 68, 13)],
+  ['light', 'M53 65h14M60 60v15M55 72h10', 2],
+  ['shade', 'M30 48h60M33 89h54M41 37l1 60M79 37l-1 60M52 37q8-10 16 0', 3],
+];
+
+/** A producer gets one of its kind's pictures, so that a list of them does not repeat. */
+export const PRODUCER_ART: Record<ProducerKind, Shape[][]> = {
+  winery: [EMBLEMS.winery, VILLA, GRAPES, CASKS],
+  brewery: [EMBLEMS.brewery, BREWHOUSE, HOP_CONE],
+  distillery: [EMBLEMS.distillery, KILN, CASKS],
+  sake_brewery: [EMBLEMS.sake_brewery, STRAW_CASK],
+  meadery: [EMBLEMS.meadery],
+  cidery: [EMBLEMS.cidery, CASKS],
+  other: [EMBLEMS.other],
 };
 
 export const VENUE_PIN: Shape[] = [

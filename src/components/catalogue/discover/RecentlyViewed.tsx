@@ -7,6 +7,7 @@ import { useRecordLabels } from '../../../hooks/catalogue/useRecordLabels';
 import { space } from '../../../theme';
 import { Section, Text, Touchable } from '../../common';
 import { artOf, KindArt } from '../KindArt';
+import { SakenowaCredit } from '../SakenowaCredit';
 import { Strip } from './Strip';
 
 const CARD_SIZE = 100;
@@ -40,6 +41,7 @@ export function RecentlyViewed() {
   return (
     <Section title={t('search.recentlyViewed')}>
       <Strip items={viewed} keyOf={({ type, id }) => type + id} render={renderCard} />
+      <SakenowaCredit shown={viewed} />
     </Section>
   );
 }

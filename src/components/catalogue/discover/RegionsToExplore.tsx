@@ -20,7 +20,7 @@ export function RegionsToExplore({ regions }: { regions: RegionCount[] }) {
       keyOf={({ region }) => region.id}
       render={({ region, producers }) => (
         <PictureCard
-          title={region.name}
+          title={format.region(region)}
           lines={[format.country(region.country), t('search.producers', { count: producers })]}
           picture={<KindArt {...artOf(region)} />}
           pictureHeight={100}

@@ -4,7 +4,6 @@ import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import type { Hits } from '../../../../domain/catalogue/search/query/hits';
 import type { Summary } from '../../../../domain/catalogue/tables';
 import { usePagedHits } from '../../../hooks/catalogue/usePagedHits';
-import { colors, space } from '../../../theme';
 import { RecordRow } from '../RecordRow';
 import { SakenowaCredit } from '../SakenowaCredit';
 
@@ -46,12 +45,11 @@ export function HitList({ hits, question, empty, header, onPress }: Props) {
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
       />
-      <SakenowaCredit shown={rows} style={styles.credit} />
+      <SakenowaCredit shown={rows} underList />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  credit: { paddingHorizontal: space.xl, borderTopWidth: 1, borderTopColor: colors.divider },
 });
