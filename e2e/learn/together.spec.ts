@@ -26,6 +26,10 @@ test('a guest joins by code, and questions advance on both phones @check6 @learn
   await guest.see('Waiting for the host');
   await host.see('Ben');
   await host.shot('learn-room-lobby');
+  await host.tap('Show QR');
+  await expect(host.control('Share picture')).toBeVisible();
+  await host.shot('learn-room-qr');
+  await host.tap('Back');
 
   await host.tap('Start');
   const first = await choose(guest, 1, true);
@@ -134,6 +138,7 @@ test('a Challenge shows its results to all three when the second friend finishes
   await ben.tap(/^Top shelf,/);
   await ben.tap('Play');
   await playToSummary(ben, 9, 10);
+  await ben.shot('learn-challenge-played');
   await ben.tap('Done');
   await expect(host.control('Ben, Finished')).toBeVisible();
   await host.notSee('7 of 10');

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { TOUCH_TARGET } from '../../../src/theme';
 
 /** The open sheet or dialog, or else the screen. */
-export const topLayer = (page: Page) => page.locator('#root, [aria-modal=true]').last();
+export const topLayer = (page: Page) => page.locator('body, [aria-modal=true]').last();
 
 async function axeFaults(page: Page) {
   // Loading axe costs more than running it, so each page gets it once.

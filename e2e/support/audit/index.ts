@@ -14,8 +14,19 @@ const PICTURE_HEIGHTS: Record<string, number> = {
   'de-320-large': 1100,
 };
 
-/** Tries the screen on show in each language and size, then leaves it as it was. */
-export async function auditScreen(page: Page, name: string, folder: string) {
+/** A page of the server's, such as a link's, whose language cannot be changed in place. */
+async function auditWebPage(page: Page, name: string, folder: string) {
+  const before = page.viewportSize()!;
+  await page.setViewportSize(SIZES[320]);
+  const found = [...(await accessFaults(page)), ...(await topLayer(page).evaluate(textFaults))];
+  await page.screenshot({ path: path.join(folder, 'en-320', `${name}.jpg`) });
+  await page.setViewportSize(before);
+  saveFindings(folder, name, {
+    faults: Object.fromEntries(found.map((fault) => [fault, ['en-320']])),
+  });
+}
+
+async function auditAppScreen(page: Page, name: string, folder: string) {
   const before = await currentConditions(page);
   const faults: Findings['faults'] = {};
   const note = (where: string, found: string[]) =>
@@ -51,4 +62,10 @@ export async function auditScreen(page: Page, name: string, folder: string) {
   }
   await impose(page, before);
   saveFindings(folder, name, { ...routes, faults });
+}
+
+/** Tries the screen on show in each language and size, then leaves it as it was. */
+export async function auditScreen(page: Page, name: string, folder: string) {
+  const isApp = await page.evaluate(() => 'inspector' in window);
+  await (isApp ? auditAppScreen : auditWebPage)(page, name, folder);
 }

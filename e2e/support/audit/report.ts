@@ -2,8 +2,8 @@ import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 export interface Findings {
-  route: string | undefined;
-  allRoutes: string[];
+  route?: string;
+  allRoutes?: string[];
   /** Each fault, with the conditions that show it. */
   faults: Record<string, string[]>;
 }
@@ -26,7 +26,7 @@ export function summariseAudit(folder: string, { everyTest }: { everyTest: boole
     name: path.basename(file, '.json'),
     ...(JSON.parse(readFileSync(path.join(inside, file), 'utf8')) as Findings),
   }));
-  const expected = everyTest ? (shots[0]?.allRoutes ?? []) : [];
+  const expected = everyTest ? [...new Set(shots.flatMap(({ allRoutes = [] }) => allRoutes))] : [];
   const lines = [
     ...expected
       .filter((route) => !shots.some((shot) => shot.route === route))

@@ -47,11 +47,15 @@ export function UnderlineTabs<Key extends string>({ tabs, selected, onSelect }: 
               }
               style={[styles.tab, active && styles.active]}
             >
-              <Text variant="label" color={active ? 'title' : 'muted'}>
+              <Text maxFontSizeMultiplier={1.3} variant="label" color={active ? 'title' : 'muted'}>
                 {label}
               </Text>
               {figure ? (
-                <Text variant="caption" color={active ? 'accent' : 'muted'}>
+                <Text
+                  maxFontSizeMultiplier={1.3}
+                  variant="caption"
+                  color={active ? 'accent' : 'muted'}
+                >
                   {figure}
                 </Text>
               ) : null}

@@ -4,7 +4,7 @@ import { Text } from '../common';
 export function StatusLine({ status }: { status: StatusText }) {
   const { label, detail, tone } = status;
   return (
-    <Text variant="secondary" numberOfLines={tone === 'muted' ? 1 : undefined}>
+    <Text variant="secondary" numberOfLines={tone === 'muted' ? 2 : undefined}>
       <Text variant={tone === 'muted' ? 'secondary' : 'label'} color={tone}>
         {label}
       </Text>

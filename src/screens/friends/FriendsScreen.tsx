@@ -76,7 +76,11 @@ export function FriendsScreen() {
             style={styles.search}
           />
           {isSearching && (
-            <WordButton icon="close" label={t('common.cancel')} onPress={() => choose('friends')} />
+            <WordButton
+              icon="arrow-undo-outline"
+              label={t('common.cancel')}
+              onPress={() => choose('friends')}
+            />
           )}
         </View>
       )}

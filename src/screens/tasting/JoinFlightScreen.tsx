@@ -30,7 +30,9 @@ export function JoinFlightScreen({ navigation, route }: ScreenProps<'JoinFlight'
   }
   return (
     <Screen title={title} footer={<Button label={t('common.continue')} onPress={submit} />}>
-      <Text>{t('tasting.flight.joinHint')}</Text>
+      <Text role="heading" variant="step">
+        {t('learn.room.joinHint')}
+      </Text>
       <CodeField
         kind="flight"
         value={typed.text}
@@ -39,9 +41,9 @@ export function JoinFlightScreen({ navigation, route }: ScreenProps<'JoinFlight'
         onSubmit={submit}
       />
       <Button
-        variant="outline"
-        icon="scan"
-        label={t('tasting.flight.scan')}
+        variant="neutral"
+        icon="scan-outline"
+        label={t('friends.scan.title')}
         onPress={() => navigation.replace('Scan', { from: 'JoinFlight' })}
       />
     </Screen>

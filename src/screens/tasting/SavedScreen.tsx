@@ -30,47 +30,48 @@ export function SavedScreen({ navigation }: ScreenProps<'Saved'>) {
         onSelect={setKind}
       />
       <CatalogueGate>
-        {(tables) => (
-          <FlashList
-            key={kind}
-            data={ofKind(kind)}
-            keyExtractor={({ targetType, targetId }) => `${targetType}/${targetId}`}
-            maintainVisibleContentPosition={{ disabled: true }}
-            renderItem={({ item }) => {
-              const summary = tables.summary(item.targetType, item.targetId);
-              if (summary) return <RecordRow summary={summary} />;
-              return (
-                <ListRow
-                  title={t('tasting.saves.gone')}
-                  subtitle={t(`common.type.${item.targetType}`)}
-                  actions={
-                    <IconButton
-                      icon="close"
-                      label={t('common.remove')}
-                      onPress={() => remove.run(item)}
-                    />
-                  }
+        {(tables) =>
+          ofKind(kind).length === 0 ? (
+            <EmptyState
+              icon={`${SAVE_ICONS[kind]}-outline`}
+              title={t('tasting.saves.empty')}
+              hint={t('tasting.saves.emptyHint')}
+              action={{ label: t('common.search'), onPress: () => navigation.navigate('Search') }}
+            />
+          ) : (
+            <FlashList
+              key={kind}
+              data={ofKind(kind)}
+              keyExtractor={({ targetType, targetId }) => `${targetType}/${targetId}`}
+              maintainVisibleContentPosition={{ disabled: true }}
+              renderItem={({ item }) => {
+                const summary = tables.summary(item.targetType, item.targetId);
+                if (summary) return <RecordRow summary={summary} />;
+                return (
+                  <ListRow
+                    title={t('tasting.saves.gone')}
+                    subtitle={t(`common.type.${item.targetType}`)}
+                    actions={
+                      <IconButton
+                        icon="close"
+                        label={t('common.remove')}
+                        onPress={() => remove.run(item)}
+                      />
+                    }
+                  />
+                );
+              }}
+              ListFooterComponent={
+                <SakenowaCredit
+                  underList
+                  shown={ofKind(kind).flatMap(
+                    (save) => tables.summary(save.targetType, save.targetId) ?? [],
+                  )}
                 />
-              );
-            }}
-            ListFooterComponent={
-              <SakenowaCredit
-                underList
-                shown={ofKind(kind).flatMap(
-                  (save) => tables.summary(save.targetType, save.targetId) ?? [],
-                )}
-              />
-            }
-            ListEmptyComponent={
-              <EmptyState
-                icon={`${SAVE_ICONS[kind]}-outline`}
-                title={t('tasting.saves.empty')}
-                hint={t('tasting.saves.emptyHint')}
-                action={{ label: t('common.search'), onPress: () => navigation.navigate('Search') }}
-              />
-            }
-          />
-        )}
+              }
+            />
+          )
+        }
       </CatalogueGate>
     </Screen>
   );
