@@ -31,7 +31,7 @@ export function HoursRow({ day, lines, today, quiet }: Props) {
       </View>
       <View style={styles.lines}>
         {lines.map((line, at) => (
-          <Text key={at} variant={variant} color={quiet ? undefined : 'title'} style={styles.line}>
+          <Text key={at} variant={variant} color={quiet ? undefined : 'title'} style={[styles.line, !cramped && styles.atEnd]}>
             {line}
           </Text>
         ))}
@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   lines: { flexGrow: 1, flexShrink: 1 },
-  line: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+  line: { fontVariant: ['tabular-nums'] },
+  atEnd: { textAlign: 'right' },
 });
