@@ -6,8 +6,23 @@ const onNode = {
   ],
 };
 
+// The app's own code goes through Babel, as it does for a phone, and so does the sheet library,
+// for its worklets. SWC compiles the other libraries in a fraction of the time.
+const library = (extensions) =>
+  `/node_modules/(?!react-native-actions-sheet/).*\\.(${extensions})$`;
+const swc = (parser) => [
+  '@swc/jest',
+  {
+    inputSourceMap: false,
+    jsc: {
+      target: 'es2022',
+      parser,
+      transform: { react: { runtime: 'automatic' }, useDefineForClassFields: false },
+    },
+  },
+];
+
 module.exports = {
-  cacheDirectory: '<rootDir>/.cache/jest',
   testTimeout: 60_000,
   projects: [
     {
@@ -24,7 +39,16 @@ module.exports = {
       roots: ['<rootDir>/src'],
       testMatch: ['**/__tests__/**/*.test.ts?(x)'],
       testPathIgnorePatterns: ['\\.server\\.test\\.ts$'],
-      transform: { '\\.mjs$': 'babel-jest' },
+      transform: {
+        [library('js|mjs')]: swc({
+          syntax: 'flow',
+          jsx: true,
+          enums: true,
+          components: true,
+          patternMatching: true,
+        }),
+        [library('ts|tsx')]: swc({ syntax: 'typescript', tsx: true }),
+      },
       resolver: 'react-native-worklets/jest/resolver.js',
       transformIgnorePatterns: [
         'node_modules/(?!((@?react-native|expo|@expo|@react-navigation|@shopify|@notifee|@noble|@?firebase)[^/]*|kdbush|geokdbush|supercluster|tinyqueue|flatqueue|uuid|any-ascii)/)',
