@@ -2,6 +2,7 @@
 export * from './AddEveryoneButton';
 export * from './CodeField';
 export * from './InviteCard';
+export * from './JoinByCode';
 export * from './LinkQr';
 export * from './PersonRow';
 export * from './PersonSheet';

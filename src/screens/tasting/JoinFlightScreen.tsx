@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Screen, Text } from '../../components/common';
-import { CodeField } from '../../components/friends';
+import { Button, Screen } from '../../components/common';
+import { JoinByCode } from '../../components/friends';
 import { FlightInvitation } from '../../components/tasting/FlightInvitation';
 import { useTypedCode } from '../../hooks/friends/useTypedCode';
 import type { ScreenProps } from '../../navigation/types';
@@ -30,21 +30,13 @@ export function JoinFlightScreen({ navigation, route }: ScreenProps<'JoinFlight'
   }
   return (
     <Screen title={title} footer={<Button label={t('common.continue')} onPress={submit} />}>
-      <Text role="heading" variant="step">
-        {t('learn.room.joinHint')}
-      </Text>
-      <CodeField
+      <JoinByCode
         kind="flight"
         value={typed.text}
         onChangeText={typed.type}
         error={typed.unreadable ? t('tasting.flight.badCode') : undefined}
         onSubmit={submit}
-      />
-      <Button
-        variant="neutral"
-        icon="scan-outline"
-        label={t('friends.scan.title')}
-        onPress={() => navigation.replace('Scan', { from: 'JoinFlight' })}
+        onScan={() => navigation.replace('Scan', { from: 'JoinFlight' })}
       />
     </Screen>
   );
