@@ -27,3 +27,7 @@ export type RecordType = (typeof RECORD_TYPES)[number];
 
 /** A type's Firestore collection, which is also its list in a `Catalogue`. */
 export const collectionOf = <T extends RecordType>(type: T) => `${type}s` as const;
+
+/** A country's id is its code in lower case. */
+export const isCountry = (region: { id: string; country: string }) =>
+  region.id === region.country.toLowerCase();

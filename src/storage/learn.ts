@@ -3,4 +3,4 @@ import { choiceSchema } from '../../domain/learn/calls';
 import { storedValue } from './storedValue';
 
 /** Answers that the server has not marked yet: at most one for each attempt. */
-export const storedChoices = storedValue('unmarkedChoices', 1, z.array(choiceSchema));
+export const storedUnmarkedChoices = storedValue('unmarkedChoices', 1, z.array(choiceSchema));

@@ -1,12 +1,12 @@
 import { withLatest } from '../../../domain/catalogue/search/history';
 import { foldText } from '../../../domain/text';
-import { recentSearches } from '../../storage/searchHistory';
+import { storedRecentSearches } from '../../storage/searchHistory';
 import { useOwnStored } from '../common/useOwnStored';
 
 const NONE: string[] = [];
 
 export function useRecentSearches() {
-  const [queries, change] = useOwnStored(recentSearches, NONE);
+  const [queries, change] = useOwnStored(storedRecentSearches, NONE);
   return {
     queries,
     remember(query: string) {

@@ -3,11 +3,11 @@ import type { RecordType } from '../../../domain/catalogue/kinds';
 import { withLatest } from '../../../domain/catalogue/search/history';
 import type { Summary } from '../../../domain/catalogue/tables';
 import { useCatalogue } from '../../context/CatalogueContext';
-import { recentlyViewed } from '../../storage/searchHistory';
+import { storedRecentlyViewed } from '../../storage/searchHistory';
 import { useOwnStored } from '../common/useOwnStored';
 
 const NONE: never[] = [];
-const useViewed = () => useOwnStored(recentlyViewed, NONE);
+const useViewed = () => useOwnStored(storedRecentlyViewed, NONE);
 
 /** The latest first, without those that have since left the catalogue. */
 export function useRecentlyViewed(): Summary[] {

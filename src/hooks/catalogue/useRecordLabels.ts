@@ -1,4 +1,4 @@
-import { isCountry } from '../../../domain/catalogue/search/index/layout';
+import { isCountry } from '../../../domain/catalogue/kinds';
 import type { Summary } from '../../../domain/catalogue/tables';
 import { useCatalogue } from '../../context/CatalogueContext';
 import { useFormat } from '../common/useFormat';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
+import { isCountry } from '../../../domain/catalogue/kinds';
 import { regionsAround } from '../../../domain/catalogue/pages/regionsAround';
-import { isCountry } from '../../../domain/catalogue/search/index/layout';
 import type { Summary } from '../../../domain/catalogue/tables';
 import { useCatalogue } from '../../context/CatalogueContext';
 import { useRecordLabels } from './useRecordLabels';

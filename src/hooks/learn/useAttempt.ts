@@ -5,7 +5,7 @@ import type { Choice, QuizSource } from '../../../domain/learn/calls';
 import { SECOND } from '../../../domain/time';
 import { call } from '../../api/call';
 import { haptics } from '../../platform/haptics';
-import { storedChoices } from '../../storage/learn';
+import { storedUnmarkedChoices } from '../../storage/learn';
 import { useFetched } from '../common/useFetched';
 import { useOwnStored } from '../common/useOwnStored';
 
@@ -20,7 +20,7 @@ export function useStartedQuiz(source: QuizSource) {
 
 /** The choice that awaits its mark in this attempt. It is kept on the phone, so a restart loses nothing. */
 function useUnmarkedChoice(attemptId: string) {
-  const [choices, change, loaded] = useOwnStored(storedChoices, NO_CHOICES);
+  const [choices, change, loaded] = useOwnStored(storedUnmarkedChoices, NO_CHOICES);
   const forget = useCallback(
     (choice: Choice) => change((all) => all.filter((each) => each !== choice)),
     [change],

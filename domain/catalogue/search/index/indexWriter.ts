@@ -1,4 +1,4 @@
-import type { RecordType } from '../../kinds';
+import { isCountry, type RecordType } from '../../kinds';
 import type { AnyRecord } from '../../packs/catalogues';
 import type { Summary } from '../../tables';
 import { isSmallWord, lengthsOf } from '../language/smallWords';
@@ -11,7 +11,7 @@ import {
 } from '../language/synonyms';
 import { isUnspaced, pairsOf, phrasesOf, spellingsOf } from '../language/words';
 import { recentValues } from '../remember';
-import { FIELD, isCountry, KEY, KEY_SEPARATOR, type RegionKeyOf, type Shards } from './layout';
+import { FIELD, KEY, KEY_SEPARATOR, type RegionKeyOf, type Shards } from './layout';
 import { writeList, writeSet } from './postings';
 import { writeTermTable } from './termTable';
 

@@ -1,4 +1,4 @@
-import type { Category, ProducerKind, RecordType } from '../../kinds';
+import { isCountry, type Category, type ProducerKind, type RecordType } from '../../kinds';
 import { fromDigits, toDigits } from '../../packs/rowTable';
 
 /*
@@ -54,10 +54,6 @@ export const KEY = {
 
 export const isRegionKey = (key: string) => key[0] === REGION;
 export const isDrinkKey = (key: string) => key[0] === GRAPE || key[0] === STYLE;
-
-/** A country's id is its code in lower case. */
-export const isCountry = (region: { id: string; country: string }) =>
-  region.id === region.country.toLowerCase();
 
 export interface RegionLink {
   country: string;
