@@ -1,4 +1,4 @@
-// What the screen audit (e2e/support/audit) needs from inside the app.
+// What the screen audit (e2e/support/audit) and bench/timings need from inside the app.
 import { Dimensions } from 'react-native';
 import { applyLanguage } from '../src/i18n';
 
@@ -8,6 +8,11 @@ const routeModules = import.meta.glob('../src/navigation/routes/*.ts', { eager: 
 function* propsAround(element) {
   const key = Object.keys(element).find((name) => name.startsWith('__reactFiber$'));
   for (let fiber = element[key]; fiber; fiber = fiber.return) yield fiber.memoizedProps ?? {};
+}
+
+function screenProps() {
+  const shown = [...document.querySelectorAll('button')].find((each) => each.checkVisibility());
+  return shown && [...propsAround(shown)].find(({ route, navigation }) => route && navigation);
 }
 
 let fontScale = 1;
@@ -52,8 +57,6 @@ export const inspector = {
 
   allRoutes: () => Object.values(routeModules).flatMap(Object.values).flatMap(Object.keys),
 
-  currentRoute() {
-    const shown = [...document.querySelectorAll('button')].find((each) => each.checkVisibility());
-    return shown && [...propsAround(shown)].find(({ route }) => route?.name)?.route.name;
-  },
+  currentRoute: () => screenProps()?.route.name,
+  navigation: () => screenProps().navigation,
 };
