@@ -11,7 +11,8 @@ export const useFlights = () => useRemembered<Flight>(watchFlights, storedFlight
 /** Ready with no value: the flight was deleted, or the member is no longer in it. */
 export function useFlight(flightId: string | undefined): Remote<Flight | undefined> {
   const live = useLive(useMemo(() => (flightId ? watchFlight(flightId) : undefined), [flightId]));
-  const listed = useFlights().value?.find(({ id }) => id === flightId);
+  const flights = useRemembered<Flight>(flightId ? watchFlights : undefined, storedFlights);
+  const listed = flights.value?.find(({ id }) => id === flightId);
   const { retry } = live;
 
   if (!flightId || (live.status === 'error' && live.reason === 'common.errors.notAllowed'))

@@ -9,11 +9,11 @@ import { useStored } from '../common/useStored';
 
 /** A live list that shows as last seen until the server answers, so it also opens in a cellar. */
 export function useRemembered<Item>(
-  watchOf: (uid: string) => Watch<Item[]>,
+  watchOf: ((uid: string) => Watch<Item[]>) | undefined,
   stored: StoredValue<Item[]>,
 ): Remote<Item[]> {
   const { uid } = useAccount();
-  const live = useLive(useMemo(() => watchOf(uid), [uid, watchOf]));
+  const live = useLive(useMemo(() => watchOf?.(uid), [uid, watchOf]));
   const [lastSeen, remember] = useStored<Item[] | undefined>(userStore(uid), stored, undefined);
 
   useEffect(() => {
