@@ -16,10 +16,13 @@ export const watchRequests = (uid: string) =>
     query(collection(db, 'friendships'), withMember(uid), where('state', '==', 'pending')),
   );
 
-export const watchInbox = (uid: string) =>
-  watchQuery<InboxItem>(
-    query(collection(db, 'users', uid, 'inbox'), orderBy('at', 'desc'), limit(INBOX_WINDOW)),
-  );
+const inboxOf = (uid: string) =>
+  query(collection(db, 'users', uid, 'inbox'), orderBy('at', 'desc'), limit(INBOX_WINDOW));
+
+export const watchInbox = (uid: string) => watchQuery<InboxItem>(inboxOf(uid));
+
+export const watchUnopened = (uid: string) =>
+  watchQuery<InboxItem>(query(inboxOf(uid), where('opened', '==', false)));
 
 export const watchBlocks = (uid: string) =>
   watchQuery<Block>(collection(db, 'users', uid, 'blocks'));

@@ -4,12 +4,12 @@ import {
   otherPerson,
   relationOf,
   type Block,
+  type Friendship,
   type Person,
   type Standing,
 } from '../../domain/friends/friendship';
-import type { Group } from '../../domain/friends/group';
 import type { InboxEntry } from '../../domain/friends/inbox';
-import { watchBlocks, watchGroups, watchRequests } from '../api/friends';
+import { watchBlocks, watchRequests, watchUnopened } from '../api/friends';
 import type { Remote } from '../hooks/common/remote';
 import { useLive } from '../hooks/common/useLive';
 import { useFriendList } from '../hooks/friends/useFriendList';
@@ -19,10 +19,10 @@ import { requiredContext } from './requiredContext';
 
 interface Friends {
   friends: Remote<Listed<Person>[]>;
-  groups: Remote<Group[]>;
+  requests: Remote<Friendship[]>;
   blocks: Remote<Block[]>;
-  inbox: Remote<InboxEntry[]>;
-  /** How many inbox entries are unanswered or unopened. */
+  /** The inbox entries that are unanswered or unopened, and how many they are. */
+  unopened: Remote<InboxEntry[]>;
   waiting: number;
   /** People who have yet to answer this user's request. */
   asked: Person[];
@@ -36,9 +36,8 @@ export function FriendsProvider({ children }: { children: ReactNode }) {
   const { uid } = useAccount();
   const friends = useFriendList(uid);
   const requests = useLive(useMemo(() => watchRequests(uid), [uid]));
-  const groups = useLive(useMemo(() => watchGroups(uid), [uid]));
   const blocks = useLive(useMemo(() => watchBlocks(uid), [uid]));
-  const inbox = useInbox(uid, requests);
+  const unopened = useInbox(uid, requests, watchUnopened);
 
   const value = useMemo((): Friends => {
     const pending = requests.value ?? [];
@@ -49,16 +48,16 @@ export function FriendsProvider({ children }: { children: ReactNode }) {
     for (const { userId } of blocks.value ?? []) standings.set(userId, 'blocked');
     return {
       friends,
-      groups,
+      requests,
       blocks,
-      inbox,
-      waiting: inbox.value?.filter(({ opened }) => !opened).length ?? 0,
+      unopened,
+      waiting: unopened.value?.length ?? 0,
       asked: pending
         .filter(({ requesterId }) => requesterId === uid)
         .map((request) => otherPerson(request, uid)),
       standingWith: (userId) => standings.get(userId) ?? 'none',
     };
-  }, [blocks, friends, groups, inbox, requests.value, uid]);
+  }, [blocks, friends, requests, uid, unopened]);
 
   return <Context value={value}>{children}</Context>;
 }

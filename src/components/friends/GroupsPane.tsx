@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listByName } from '../../../domain/friends/friendList';
-import { useFriends } from '../../context/FriendsContext';
-import { useCreateGroup } from '../../hooks/friends/useGroup';
+import { useCreateGroup, useGroups } from '../../hooks/friends/useGroup';
 import { EmptyState, ListRow, Loaded } from '../common';
 import { GroupNameSheet } from './GroupNameSheet';
 import { GroupRow } from './GroupRow';
@@ -12,7 +11,7 @@ import { IconDisc } from './IconDisc';
 export function GroupsPane() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { groups } = useFriends();
+  const groups = useGroups();
   const createGroup = useCreateGroup();
   const [naming, setNaming] = useState(false);
 

@@ -2,17 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatCode } from '../../../domain/codes';
 import type { Person } from '../../../domain/friends/friendship';
+import type { InboxEntry } from '../../../domain/friends/inbox';
 import { useFriends } from '../../context/FriendsContext';
+import type { Remote } from '../../hooks/common/remote';
 import { useKeptCodes } from '../../hooks/friends/useKeptCodes';
 import { EmptyState, GroupCaption, IconButton, ListRow, Loaded } from '../common';
 import { IconDisc } from './IconDisc';
 import { PersonRow } from './PersonRow';
 
+interface Props {
+  inbox: Remote<InboxEntry[]>;
+  onPerson(person: Person): void;
+}
+
 /** Below what has arrived: what the user has started, and the inbox's empty or failed state. */
-export function InboxFooter({ onPerson }: { onPerson: (person: Person) => void }) {
+export function InboxFooter({ inbox, onPerson }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { inbox, asked } = useFriends();
+  const { asked } = useFriends();
   const { codes, forget } = useKeptCodes();
 
   return (

@@ -9,6 +9,7 @@ import { listByName, matching } from '../../../domain/friends/friendList';
 import type { Person } from '../../../domain/friends/friendship';
 import type { Group } from '../../../domain/friends/group';
 import { useFriends } from '../../context/FriendsContext';
+import { useGroups } from '../../hooks/friends/useGroup';
 import { haptics } from '../../platform/haptics';
 import { Icon } from '../../platform/Icon';
 import { colors, space } from '../../theme';
@@ -51,7 +52,8 @@ function OpenPicker({
 }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { friends, groups } = useFriends();
+  const { friends } = useFriends();
+  const groups = useGroups();
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState(initial);
   const groupList = useMemo(

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Recipients } from '../../../domain/friends/calls';
 import type { Person } from '../../../domain/friends/friendship';
 import { call } from '../../api/call';
-import { watchGroup } from '../../api/friends';
+import { watchGroup, watchGroups } from '../../api/friends';
+import { useAccount } from '../../context/AccountContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { newId } from '../../platform/ids';
 import { useAction } from '../common/useAction';
@@ -21,6 +22,11 @@ export function useCreateGroup() {
     unconfirmedId.current = undefined;
     navigation.navigate('Group', { id: groupId });
   };
+}
+
+export function useGroups() {
+  const { uid } = useAccount();
+  return useLive(useMemo(() => watchGroups(uid), [uid]));
 }
 
 export function useGroup(groupId: string) {

@@ -1,13 +1,17 @@
 import { useMemo } from 'react';
 import type { Friendship } from '../../../domain/friends/friendship';
-import { inboxEntries, type InboxEntry } from '../../../domain/friends/inbox';
-import { watchInbox } from '../../api/friends';
+import { inboxEntries, type InboxEntry, type InboxItem } from '../../../domain/friends/inbox';
+import type { Watch } from '../../api/watch';
 import type { Remote } from '../common/remote';
 import { useLive } from '../common/useLive';
 
 /** Friend requests and delivered items as one list, ready once both are. */
-export function useInbox(uid: string, requests: Remote<Friendship[]>): Remote<InboxEntry[]> {
-  const items = useLive(useMemo(() => watchInbox(uid), [uid]));
+export function useInbox(
+  uid: string,
+  requests: Remote<Friendship[]>,
+  watchItems: ((uid: string) => Watch<InboxItem[]>) | undefined,
+): Remote<InboxEntry[]> {
+  const items = useLive(useMemo(() => watchItems?.(uid), [uid, watchItems]));
 
   return useMemo(() => {
     function retry() {

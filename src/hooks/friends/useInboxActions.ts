@@ -48,7 +48,7 @@ export function useEntryActions(entry: InboxEntry) {
 /** The friend requests that wait for this user's answer. */
 export function useRequests() {
   const requests =
-    useFriends().inbox.value?.filter(({ target }) => target.kind === 'request') ?? [];
+    useFriends().unopened.value?.filter(({ target }) => target.kind === 'request') ?? [];
   const acceptAll = useAction(async () => {
     await Promise.all(requests.map(({ from }) => call('acceptFriend', { userId: from.id })));
     haptics.success();

@@ -41,7 +41,7 @@ export function useInboxNotifications(navigation: Navigation | undefined): void 
 /** With no push vendor, the running app is the sender. */
 function useArrivals(navigation: Navigation | undefined): void {
   const { t } = useTranslation();
-  const entries = useFriends().inbox.value;
+  const unopened = useFriends().unopened.value;
   const known = useRef<InboxEntry[]>(undefined);
 
   const announce = useEffectEvent((entry: InboxEntry) => {
@@ -52,8 +52,7 @@ function useArrivals(navigation: Navigation | undefined): void {
   });
 
   useEffect(() => {
-    if (!entries) return;
-    const unopened = entries.filter(({ opened }) => !opened);
+    if (!unopened) return;
     const before = known.current ?? unopened;
     known.current = unopened;
     for (const entry of unopened) {
@@ -62,18 +61,18 @@ function useArrivals(navigation: Navigation | undefined): void {
     for (const { id } of before) {
       if (!unopened.some((entry) => entry.id === id)) clearNotification(id).catch(reportError);
     }
-  }, [entries]);
+  }, [unopened]);
 }
 
 function useTaps(navigation: Navigation | undefined): void {
-  const { inbox } = useFriends();
+  const { unopened } = useFriends();
   const [tappedId, setTappedId] = useState<string>();
   useEffect(() => watchNotificationTaps(setTappedId), []);
 
   useEffect(() => {
-    if (!tappedId || !navigation || inbox.status === 'loading') return;
+    if (!tappedId || !navigation || unopened.status === 'loading') return;
     setTappedId(undefined);
-    const entry = inbox.value?.find(({ id }) => id === tappedId);
+    const entry = unopened.value?.find(({ id }) => id === tappedId);
     const target = entry && linkTargetOf(entry);
     if (!target) {
       navigation.navigate('Tabs', { screen: 'Friends' }, { pop: true });
@@ -81,7 +80,7 @@ function useTaps(navigation: Navigation | undefined): void {
     }
     navigation.dispatch(pushFor(target));
     markOpened(entry);
-  }, [inbox, navigation, tappedId]);
+  }, [navigation, tappedId, unopened]);
 }
 
 /** Asks once, when the user is on this screen and has somebody to hear from. */

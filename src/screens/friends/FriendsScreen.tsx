@@ -25,7 +25,9 @@ import { PersonSheet } from '../../components/friends/PersonSheet';
 import { WaysToAdd } from '../../components/friends/WaysToAdd';
 import { useFriends } from '../../context/FriendsContext';
 import { useFriendsPane } from '../../hooks/friends/useFriendsPane';
+import { useGroups } from '../../hooks/friends/useGroup';
 import { useAskToNotify } from '../../hooks/friends/useInboxNotifications';
+import { useWholeInbox } from '../../hooks/friends/useWholeInbox';
 import { space } from '../../theme';
 
 type Row = Person | InboxEntry;
@@ -33,8 +35,10 @@ type Row = Person | InboxEntry;
 export function FriendsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { friends, groups, inbox } = useFriends();
+  const { friends } = useFriends();
+  const groups = useGroups();
   const { pane, waiting, query, choose, search } = useFriendsPane();
+  const inbox = useWholeInbox(pane === 'inbox');
   const [person, setPerson] = useState<Person>();
   const found = useMemo(() => matching(friends.value ?? [], query ?? ''), [friends.value, query]);
   const rows: Row[] | undefined = { inbox: inbox.value, friends: found, groups: undefined }[pane];
@@ -88,7 +92,7 @@ export function FriendsScreen() {
   );
 
   const footer = {
-    inbox: <InboxFooter onPerson={setPerson} />,
+    inbox: <InboxFooter inbox={inbox} onPerson={setPerson} />,
     friends: (
       <Loaded from={friends}>{() => found.length === 0 && <NoFriends searched={!!query} />}</Loaded>
     ),

@@ -10,7 +10,9 @@ import { markOpened } from '../useInboxActions';
 import { useInboxNotifications } from '../useInboxNotifications';
 
 let mockInbox: { status: string; value?: InboxEntry[] };
-jest.mock('../../../context/FriendsContext', () => ({ useFriends: () => ({ inbox: mockInbox }) }));
+jest.mock('../../../context/FriendsContext', () => ({
+  useFriends: () => ({ unopened: mockInbox }),
+}));
 jest.mock('../useInboxActions', () => ({ markOpened: jest.fn() }));
 
 const from = { id: 'ana', name: 'Ana' };
