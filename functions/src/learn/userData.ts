@@ -2,10 +2,11 @@ import { FieldPath, type Query } from 'firebase-admin/firestore';
 import { masteryOf } from '../../../domain/learn/mastery';
 import { deleteMatches } from '../shared/deleteMatches';
 import { db } from '../shared/firebase';
+import { hostedBetween } from '../shared/hostedBetween';
 import { readAll } from '../shared/readAll';
 import { removeChallenger } from './challenges';
 import { readHistory } from './learner';
-import { challengesOf, reviewItemsOf, roomsOf } from './refs';
+import { challenges, challengesOf, reviewItemsOf, rooms, roomsOf } from './refs';
 import { removePlayer } from './rooms/membership';
 
 interface GameKind {
@@ -40,11 +41,10 @@ export async function erasePlayer(uid: string, now: number): Promise<void> {
 
 /** Whichever of the two is the guest leaves the other's rooms and Challenges. */
 export async function separatePlayers(one: string, other: string, now: number): Promise<void> {
-  for await (const { kind, game } of gamesOf(one)) {
-    const { hostId, memberIds } = game.data();
-    if (hostId === other) await kind.remove(game.id, one, now);
-    else if (hostId === one && memberIds.includes(other)) await kind.remove(game.id, other, now);
-  }
+  for (const { id, guestId } of await hostedBetween(rooms, one, other))
+    await removePlayer(id, guestId, now);
+  for (const { id, guestId } of await hostedBetween(challenges, one, other))
+    await removeChallenger(id, guestId, now);
 }
 
 export async function renamePlayer(uid: string, name: string): Promise<void> {

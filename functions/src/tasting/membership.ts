@@ -8,6 +8,7 @@ import { withdrawInvites } from '../friends/inbox';
 import { codeRef, lookUpCode } from '../shared/codes';
 import type { CallContext } from '../shared/feature';
 import { db } from '../shared/firebase';
+import { hostedBetween } from '../shared/hostedBetween';
 import { readDisplayName } from '../shared/users';
 import {
   excludeTasters,
@@ -107,10 +108,8 @@ export async function leaveAllFlights(uid: string): Promise<void> {
 
 /** Whichever of the two is the guest leaves the other's flights. */
 export async function separateTasters(one: string, other: string): Promise<void> {
-  for (const { id, hostId, memberIds } of await flightsOf(one)) {
-    if (hostId === other) await removeTaster(id, one);
-    else if (hostId === one && memberIds.includes(other)) await removeTaster(id, other);
-  }
+  for (const { id, guestId } of await hostedBetween(flights, one, other))
+    await removeTaster(id, guestId);
 }
 
 export async function renameTaster(uid: string, name: string): Promise<void> {
