@@ -1,4 +1,5 @@
-const NOT_ASCII = /[^ -~]/;
+const ALL_ASCII = /^[ -~]*$/;
+const BEYOND_ASCII = /[^ -~](?:[^!-~]*[^ -~])?/g;
 // Only the accents of Latin, Greek and Cyrillic: a Japanese voicing mark makes another word.
 const ACCENTS_AND_INVISIBLES = /[\u0300-\u036f]|[\u00ad\u200b-\u200f\u2060\ufeff]/g;
 const APOSTROPHES = /[‘’‛ʼʻ´′]/g;
@@ -25,9 +26,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
-/** Text for comparing, never for showing: without case, accents, width or the choice of kana. */
-export function foldText(text: string): string {
-  if (!NOT_ASCII.test(text)) return text.toLowerCase();
+function foldUnicode(text: string): string {
   return text
     .replace(APOSTROPHES, "'")
     .replace(TRADE_MARKS, '')
@@ -37,4 +36,14 @@ export function foldText(text: string): string {
     .normalize('NFC')
     .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA));
+}
+
+const knownLetters: Record<string, string> = {};
+const foldStretch = (stretch: string) =>
+  stretch.length > 1 ? foldUnicode(stretch) : (knownLetters[stretch] ??= foldUnicode(stretch));
+
+/** Text for comparing, never for showing: without case, accents, width or the choice of kana. */
+export function foldText(text: string): string {
+  // Normalising is slow, so one accent does not send a whole sentence through it.
+  return (ALL_ASCII.test(text) ? text : text.replace(BEYOND_ASCII, foldStretch)).toLowerCase();
 }

@@ -10,7 +10,10 @@ export const newestFirst = (entries: Iterable<Entry<Note>>) =>
     .filter((entry): entry is NoteEntry => entry.body !== null)
     .sort((a, b) => b.body.createdAt - a.body.createdAt);
 
-const comparable = (text: string) => foldText(text).replace(/'/g, '');
+function comparable(text: string): string {
+  const folded = foldText(text);
+  return folded.indexOf("'") < 0 ? folded : folded.replace(/'/g, '');
+}
 
 /** In the user's language. */
 interface Names {
@@ -22,14 +25,17 @@ function searchableTexts(notes: NoteEntry[], nameOf: Names): string[] {
   // Translating is slow, and thousands of notes share a few hundred names.
   const names: Record<string, string> = Object.create(null);
   return notes.map(({ body: { drinkName, producerName = '', vintage = '', category, values } }) => {
-    const parts = [drinkName, producerName, vintage];
-    if (category) parts.push((names[category] ??= nameOf.category(category)));
-    for (const answer of Object.values(values)) {
-      if (typeof answer === 'string') parts.push(answer);
+    let text = drinkName + ' ' + producerName + ' ' + vintage;
+    if (category) text += ' ' + (names[category] ??= nameOf.category(category));
+    // Plain loops, since Hermes pays dearly for each callback and iterator step.
+    for (const field in values) {
+      const answer = values[field];
+      if (typeof answer === 'string') text += ' ' + answer;
       else if (Array.isArray(answer))
-        answer.forEach((id) => parts.push((names[id] ??= nameOf.aroma(id))));
+        for (let at = 0; at < answer.length; at++)
+          text += ' ' + (names[answer[at]!] ??= nameOf.aroma(answer[at]!));
     }
-    return comparable(parts.join(' '));
+    return comparable(text);
   });
 }
 
