@@ -2,7 +2,13 @@ import { FieldPath, FieldValue, type Transaction } from 'firebase-admin/firestor
 import type { CheckedInput } from '../../../domain/calls';
 import { Refusal } from '../../../domain/calls/refusal';
 import type { FlightInvitation } from '../../../domain/tasting/calls';
-import { FLIGHT_LIMITS, type Flight } from '../../../domain/tasting/flights';
+import {
+  FLIGHT_LIMITS,
+  flightNoteId,
+  glassFacts,
+  markFor,
+  type Flight,
+} from '../../../domain/tasting/flights';
 import { isBlocked } from '../friends/blocks';
 import { withdrawInvites } from '../friends/inbox';
 import { codeRef, lookUpCode } from '../shared/codes';
@@ -15,10 +21,13 @@ import {
   flights,
   flightsOf,
   gateRef,
+  noteIn,
+  noteRef,
   readFlight,
   readFlightAsTaster,
   rewriteNotes,
   secretRef,
+  writeNote,
 } from './flightStore';
 
 async function readJoinable(transaction: Transaction, code: string, uid: string): Promise<Flight> {
@@ -51,14 +60,33 @@ export async function previewFlight(
   };
 }
 
+/** Someone who left and returns has their notes back on the mat. Gives the marks for them. */
+async function takeBackNotes(transaction: Transaction, flight: Flight, uid: string) {
+  const snapshots = await transaction.getAll(
+    ...flight.slots.map(({ label }) => noteRef(uid, flightNoteId(flight.id, label))),
+  );
+  const versions = snapshots.map(noteIn);
+  const marks: Flight['tasters'][string]['marks'] = {};
+  flight.slots.forEach(({ label }, index) => {
+    const version = versions[index];
+    if (!version?.body) return;
+    const body = { ...version.body, ...glassFacts(flight, label) };
+    writeNote(transaction, uid, { ...version, body });
+    marks[label] = markFor(flight, body);
+  });
+  return marks;
+}
+
 export async function joinFlight({ code }: CheckedInput<'joinFlight'>, { uid }: CallContext) {
   const flightId = await db.runTransaction(async (transaction) => {
     const name = await readDisplayName(uid, transaction);
-    const { id, memberIds } = await readJoinable(transaction, code, uid);
+    const flight = await readJoinable(transaction, code, uid);
+    const { id, memberIds } = flight;
     if (!memberIds.includes(uid)) {
+      const marks = await takeBackNotes(transaction, flight, uid);
       transaction.update(flights.doc(id), {
         memberIds: FieldValue.arrayUnion(uid),
-        [`tasters.${uid}`]: { name, marks: {} },
+        [`tasters.${uid}`]: { name, marks },
       });
     }
     return id;

@@ -168,3 +168,14 @@ test('an edit that changes nothing on the mat does not write the flight', async 
   expect(update.mock.calls.map(([ref]) => ref.id)).toEqual([flightId]);
   update.mockRestore();
 });
+
+test('a guest who leaves and comes back has their notes revealed and counted', async () => {
+  const { host, guest, flightId, code, read, write } = await table(true);
+  await write(guest, 'A', 90);
+  await guest.call('leaveFlight', { flightId });
+  await guest.call('joinFlight', { code });
+  expect((await read()).tasters[guest.uid]?.marks).toEqual({ A: null });
+  await host.call('revealFlight', { flightId, order: [0, 1] });
+  expect((await read()).tasters[guest.uid]?.marks).toEqual({ A: 90 });
+  expect(await notesOf(guest)).toMatchObject([{ drinkName: 'Secret Riesling' }]);
+});
