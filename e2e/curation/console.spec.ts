@@ -59,10 +59,16 @@ test('a producer is claimed, approved and given new hours, which Near me shows o
   await expect(nearby).toContainText('Closed');
 
   await maker.tap(/Manage$/);
-  await maker.tap('Venues');
   await maker.shot('curation-console-venues');
   await maker.tap(new RegExp(`^${venueName}`));
   await maker.see('Basics');
+  await maker.tap('Close');
+  await maker.openLink(`/venue/${venueId}`);
+  await maker.tap('Flag correction');
+  await maker.see('You already manage this producer.');
+  await maker.shot('curation-flag-own');
+  await maker.tap('Edit');
+  await maker.see('Save');
   await maker.shot('curation-venue-form');
   await maker.tap('Opening hours');
   const closes = maker.page.getByTestId('period').first().getByLabel('Closes');
@@ -126,6 +132,11 @@ test('a team adds a member, who edits its profile, drinks and venues until remov
 
   await openFromProfile(colleague, 'Producer console');
   await colleague.tap(/Manage$/);
+  await colleague.tap('Team');
+  await colleague.tap(/^Maker/);
+  await colleague.see('Report');
+  await colleague.tap('Close');
+  await colleague.tap('Drinks');
   await colleague.see('No drinks listed yet');
   await colleague.tap('Edit');
   await colleague.tap('Details');

@@ -5,6 +5,7 @@ import { MAX_COMMENT_LENGTH } from '../../../domain/curation/submissions';
 import { Card, FormField, Text } from '../../components/common';
 import { RecordSections } from '../../components/curation/form/RecordSections';
 import { AwaitedForm, FormScreen } from '../../components/curation/FormScreen';
+import { OwnRecordNotice } from '../../components/curation/OwnRecordNotice';
 import { Subject } from '../../components/curation/Subject';
 import { useQuestionFlagForm, useRecordFlagForm } from '../../hooks/curation/useFlagForm';
 import { useLiveRecord } from '../../hooks/curation/useLiveRecord';
@@ -38,6 +39,7 @@ function RecordForm({ type, record }: { type: RecordType; record: AnyRecord }) {
       <Card>
         <Subject type={type} id={record.id} name={record.name} caption={t('curation.flag.hint')} />
       </Card>
+      <OwnRecordNotice type={type} record={record} />
       <RecordSections form={form} />
       <FormField
         {...COMMENT}

@@ -19,7 +19,7 @@ import { useMySeats } from '../../hooks/curation/useMine';
 import type { ScreenProps } from '../../navigation/types';
 import { space } from '../../theme';
 
-const PANES = ['drink', 'venue', 'team'] as const;
+const PANES = ['venue', 'drink', 'team'] as const;
 
 export function ManageProducerScreen({
   navigation,
@@ -31,7 +31,7 @@ export function ManageProducerScreen({
   const openRecord = useOpenRecord();
   const record = useLiveRecord('producer', id);
   const seats = useMySeats().value;
-  const [pane, setPane] = useState<(typeof PANES)[number]>('drink');
+  const [pane, setPane] = useState<(typeof PANES)[number]>('venue');
   const title = t('profile.contribute.console');
 
   if (seats?.every(({ producerId }) => producerId !== id)) {

@@ -1,14 +1,17 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { mayRemove } from '../../../../domain/curation/team';
+import type { Person } from '../../../../domain/friends/friendship';
 import { useTeam } from '../../../hooks/curation/useTeam';
 import { space } from '../../../theme';
 import { Button, Loaded, Section, Text, WordButton } from '../../common';
-import { CodeField, PersonRow } from '../../friends';
+import { CodeField, PersonRow, PersonSheet } from '../../friends';
 
 export function TeamPane({ producerId }: { producerId: string }) {
   const { t } = useTranslation();
   const { uid, team, typedCode, typeCode, add, remove } = useTeam(producerId);
+  const [person, setPerson] = useState<Person>();
   return (
     <Loaded from={team}>
       {(teammates) => (
@@ -18,6 +21,7 @@ export function TeamPane({ producerId }: { producerId: string }) {
               key={teammate.id}
               person={teammate}
               subtitle={t(teammate.isOwner ? 'curation.team.owner' : 'curation.team.member')}
+              onPress={teammate.id === uid ? undefined : () => setPerson(teammate)}
               actions={
                 mayRemove(uid, teammate) && (
                   <WordButton
@@ -53,6 +57,7 @@ export function TeamPane({ producerId }: { producerId: string }) {
               />
             </Section>
           </View>
+          <PersonSheet person={person} onClose={() => setPerson(undefined)} />
         </ScrollView>
       )}
     </Loaded>
