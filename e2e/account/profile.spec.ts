@@ -105,6 +105,13 @@ test('a suspended account is shut out at once, and can be reinstated @account', 
   await userRef(phone.person.uid).update({ suspended: false });
   await phone.tab('Profile');
   await phone.see('Taster');
+
+  await settingsRef(phone.person.uid).update({ language: 'de' });
+  await phone.see('Profil');
+  await userRef(phone.person.uid).update({ suspended: true });
+  await phone.see('Abmelden');
+  await phone.restart();
+  await phone.see('Abmelden');
 });
 
 test('signing out warns of an unsynced note, and keeps it for that account only @account', async ({

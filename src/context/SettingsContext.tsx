@@ -1,11 +1,11 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { DEFAULT_SETTINGS, type Settings } from '../../domain/account/settings';
+import type { Settings } from '../../domain/account/settings';
 import { saveSettings, watchSettings } from '../api/account';
 import { useLanguage } from '../hooks/account/useLanguage';
 import { explain } from '../hooks/common/remote';
 import { useLive } from '../hooks/common/useLive';
 import { useStored } from '../hooks/common/useStored';
-import { storedSettings } from '../storage/account';
+import { NO_SETTINGS, storedSettings } from '../storage/account';
 import { userStore } from '../storage/stores';
 import { useAccount } from './AccountContext';
 import { requiredContext } from './requiredContext';
@@ -16,15 +16,13 @@ const [Context, useSettings] = requiredContext<{
 }>('Settings');
 export { useSettings };
 
-const NOTHING_STORED = { confirmed: DEFAULT_SETTINGS, unsent: {} };
-
 /** A change applies at once, also offline, and is sent until the server confirms it. */
 export function SettingsProvider({ children }: { children: ReactNode }) {
   const { uid } = useAccount();
   const [{ confirmed, unsent }, store, loaded] = useStored(
     userStore(uid),
     storedSettings,
-    NOTHING_STORED,
+    NO_SETTINGS,
   );
   const fromServer = useLive(useMemo(() => watchSettings(uid), [uid])).value;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { accountSchema, ageDetailsSchema } from '../../domain/account/account';
-import { settingsSchema } from '../../domain/account/settings';
+import { DEFAULT_SETTINGS, settingsSchema } from '../../domain/account/settings';
 import { storedValue } from './storedValue';
 
 const memberSchema = z.object({
@@ -35,3 +35,4 @@ export const storedSettings = storedValue(
   1,
   z.object({ confirmed: settingsSchema, unsent: settingsSchema.partial() }),
 );
+export const NO_SETTINGS = { confirmed: DEFAULT_SETTINGS, unsent: {} };
