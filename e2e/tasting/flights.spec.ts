@@ -113,6 +113,15 @@ test('@tasting an invited guest’s mat opens with no signal, and notes that mis
   await guest.openLink(`/flight/${target.id}`);
   await guest.see(/Hosted by Ana/);
   await guest.tap('Back');
+  await guest.tab('Friends');
+  await guest.tap('Type a code');
+  await guest.fill('Friend code', target.id);
+  await guest.see('Cellar');
+  await guest.shot('friends-add-flight-code');
+  await guest.tap('Open');
+  await guest.see(/3 drinks/);
+  await guest.tap('Back');
+  await guest.tap('Close');
 
   await guest.person.call('requestFriend', { code: host.friendCode });
   await host.call('acceptFriend', { userId: guest.person.uid });

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { formatCode } from '../../../domain/codes';
 import type { CodeOwner } from '../../../domain/friends/calls';
 import { useCodeOwner, useFriendRequest } from '../../hooks/friends/useFriendCode';
+import { useOpenTarget } from '../../hooks/friends/useOpenTarget';
 import { colors, space, TOUCH_TARGET, type ColorName } from '../../theme';
 import { Avatar, Button, Card, IconButton, Notice, Text } from '../common';
 import { IconDisc } from './IconDisc';
@@ -12,10 +13,27 @@ import { PersonSheet } from './PersonSheet';
 /** Where a typed code, a link and a QR all lead: the person's name, before anything is sent. */
 export function FriendCodeCard({ code }: { code: string }) {
   const { t } = useTranslation();
-  const { owner, answered } = useCodeOwner(code);
+  const openTarget = useOpenTarget();
+  const { owner, answered, flight, looking } = useCodeOwner(code);
   if (owner.status === 'ready') return <OwnerCard code={code} owner={owner.value} />;
 
-  if (owner.status === 'loading') {
+  if (flight) {
+    return (
+      <Card>
+        <Headline
+          leading={<IconDisc icon="wine" />}
+          title={flight.name}
+          status={t('tasting.flight.hostedBy', { name: flight.hostName })}
+        />
+        <Button
+          label={t('friends.code.open')}
+          onPress={() => openTarget({ kind: 'flight', id: code })}
+        />
+      </Card>
+    );
+  }
+
+  if (looking) {
     const spinner = <ActivityIndicator color={colors.accent} aria-hidden style={styles.spinner} />;
     return (
       <Card>

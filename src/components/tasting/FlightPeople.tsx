@@ -16,6 +16,7 @@ export function FlightPeople({ flight }: { flight: Flight }) {
       {flight.state !== 'closed' && (
         <InviteCard target={{ kind: 'flight', id: flight.code }} title={flight.name} />
       )}
+      <AddEveryoneButton place={place} memberIds={flight.memberIds} />
       <View style={styles.rows}>
         {flight.memberIds.map((id) => {
           const { name = '', marks = {} } = flight.tasters[id] ?? {};
@@ -31,7 +32,6 @@ export function FlightPeople({ flight }: { flight: Flight }) {
           );
         })}
       </View>
-      <AddEveryoneButton place={place} memberIds={flight.memberIds} />
       <PersonSheet person={shown} place={place} onClose={() => setShown(undefined)} />
     </>
   );

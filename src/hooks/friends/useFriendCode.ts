@@ -34,7 +34,21 @@ export function useCodeOwner(code: string) {
     else if (inView) forget(code);
   }, [answered, code, forget, inView, keep]);
 
-  return { owner, answered };
+  // A flight's code looks just like a friend's, and a newcomer types it into the first field they find.
+  const isUnknown = owner.status === 'error' && owner.reason === 'friends.errors.unknownCode';
+  const flight = useFetched(
+    useCallback(
+      async () => (isUnknown ? call('previewFlight', { code }) : undefined),
+      [code, isUnknown],
+    ),
+  );
+
+  return {
+    owner,
+    answered,
+    flight: flight.value,
+    looking: owner.status === 'loading' || (isUnknown && flight.status === 'loading'),
+  };
 }
 
 /** Sends the request, and follows what becomes of it. */
