@@ -9,6 +9,7 @@ const REASON_OF_CODE: Record<string, Reason> = {
   'functions/unauthenticated': 'common.errors.signedOut',
   'auth/network-request-failed': 'common.errors.offline',
   'auth/too-many-requests': 'common.errors.tooFast',
+  'auth/user-token-expired': 'common.errors.signedOut',
   'auth/user-disabled': 'common.errors.suspended',
   'auth/invalid-email': 'account.errors.badEmail',
   'auth/weak-password': 'account.errors.weakPassword',

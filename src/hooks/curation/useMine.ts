@@ -1,14 +1,6 @@
-import { useMemo } from 'react';
 import { watchMyClaims, watchMySeats, watchMySuggestions } from '../../api/curation';
-import type { Watch } from '../../api/watch';
-import { useAccount } from '../../context/AccountContext';
-import { useLive } from '../common/useLive';
+import { useOwn } from '../common/useOwn';
 
-function useMine<Value>(watchFor: (uid: string) => Watch<Value>) {
-  const { uid } = useAccount();
-  return useLive(useMemo(() => watchFor(uid), [watchFor, uid]));
-}
-
-export const useMySuggestions = () => useMine(watchMySuggestions);
-export const useMyClaims = () => useMine(watchMyClaims);
-export const useMySeats = () => useMine(watchMySeats);
+export const useMySuggestions = () => useOwn(watchMySuggestions);
+export const useMyClaims = () => useOwn(watchMyClaims);
+export const useMySeats = () => useOwn(watchMySeats);

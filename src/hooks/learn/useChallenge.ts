@@ -14,7 +14,7 @@ import { useAction } from '../common/useAction';
 import { useFetched } from '../common/useFetched';
 import { useLive } from '../common/useLive';
 import { useNow } from '../common/useNow';
-import { useOwn } from './useOwn';
+import { useOwn } from '../common/useOwn';
 
 export const useChallenges = () => useOwn(watchChallenges);
 

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { watchHistory } from '../../api/learn';
 import { call } from '../../api/call';
 import { useFetched } from '../common/useFetched';
-import { useOwn } from './useOwn';
+import { useOwn } from '../common/useOwn';
 
 export const useHistory = () => useOwn(watchHistory);
 

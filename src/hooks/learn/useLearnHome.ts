@@ -4,7 +4,7 @@ import { MINUTE } from '../../../domain/time';
 import { watchRooms } from '../../api/learn';
 import { useNow } from '../common/useNow';
 import { useMistakes } from './useMistakes';
-import { useOwn } from './useOwn';
+import { useOwn } from '../common/useOwn';
 import { useProgress } from './useProgress';
 
 export function useLearnHome() {

@@ -1,7 +1,7 @@
 import { MINUTE } from '../../../domain/time';
 import { watchReviewItems } from '../../api/learn';
 import { useNow } from '../common/useNow';
-import { useOwn } from './useOwn';
+import { useOwn } from '../common/useOwn';
 
 export function useMistakes() {
   const items = useOwn(watchReviewItems).value;

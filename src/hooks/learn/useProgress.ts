@@ -1,6 +1,6 @@
 import { NO_PROGRESS, type Progress } from '../../../domain/learn/progress';
 import { watchProgress } from '../../api/learn';
-import { useOwn } from './useOwn';
+import { useOwn } from '../common/useOwn';
 
 /** Undefined until the server has been heard from. */
 export function useProgress(): Progress | undefined {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { Watch } from '../../api/watch';
 import { useAccount } from '../../context/AccountContext';
-import { useLive } from '../common/useLive';
+import { useLive } from './useLive';
 
 /** Follows something that belongs to the signed-in account. */
 export function useOwn<Value>(watchOf: (uid: string) => Watch<Value>) {
