@@ -62,14 +62,15 @@ function Week({ hours, today, marked }: { hours: Hours; today: LocalDay; marked:
   const text = useHoursText();
   return comingWeek(hours, today).map(({ day, spans, inClosure }) => {
     const opens = spans.length > 0 && !inClosure;
-    const otherwise = hours.byAppointment && !inClosure ? 'appointment' : 'closed';
+    const otherwise =
+      hours.byAppointment && !inClosure ? 'nearMe.status.appointment' : 'nearMe.hours.dayOff';
     return (
       <HoursRow
         key={day.number}
         day={text.weekday(day.weekday)}
         today={marked && day.number === today.number}
         quiet={!opens}
-        lines={opens ? spans.flatMap(text.span) : [t(`nearMe.status.${otherwise}`)]}
+        lines={opens ? spans.flatMap(text.span) : [t(otherwise)]}
       />
     );
   });

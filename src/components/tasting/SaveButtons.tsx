@@ -26,7 +26,7 @@ function SaveButton({ type, id, kind }: Props & { kind: SaveKind }) {
   const selected = has(type, id, kind);
   return (
     <Chip
-      label={t(kind === 'liked' ? 'common.save' : `tasting.saves.${kind}`)}
+      label={t(`tasting.saves.${kind === 'liked' ? 'save' : kind}`)}
       icon={selected ? SAVE_ICONS[kind] : `${SAVE_ICONS[kind]}-outline`}
       selected={selected}
       onPress={change.run}

@@ -50,7 +50,7 @@ export function useGroupActions(groupId: string) {
       { inline: true },
     ),
     remove: useAction(async ({ id: userId, name }: Person) => {
-      const title = t('friends.person.removeQuestion', { name });
+      const title = t('friends.group.removeQuestion', { name });
       if (await confirm({ title, confirmLabel: t('friends.group.removeMember'), danger: true }))
         await call('removeFromGroup', { groupId, userId });
     }),
