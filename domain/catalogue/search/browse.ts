@@ -1,8 +1,8 @@
+import { once, recentValues } from '../../remember';
 import type { Summary } from '../tables';
 import { countDocs, firstDocs, inAny, passing } from './index/docSets';
 import { KEY } from './index/layout';
 import type { SearchIndex } from './index/openIndex';
-import { once, recentValues } from './remember';
 
 const KEPT_LISTS = 16;
 

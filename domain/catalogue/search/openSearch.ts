@@ -1,3 +1,4 @@
+import { once, recentValues } from '../../remember';
 import { RECORD_TYPES, type Category, type RecordType } from '../kinds';
 import type { CatalogueTables } from '../tables';
 import { createBrowser } from './browse';
@@ -9,7 +10,6 @@ import { createMatcher } from './query/findMatches';
 import { hitsOf, type Hits } from './query/hits';
 import { isAllUnderstood, type Match } from './query/match';
 import { MAX_QUERY_LENGTH, readQuery, type Word } from './query/readQuery';
-import { once, recentValues } from './remember';
 
 export interface Filters {
   category?: Category;

@@ -1,6 +1,6 @@
 import { iso1A2Code, iso1A2Codes } from '@rapideditor/country-coder';
 import countries from 'i18n-iso-countries';
-import { once } from '../../../domain/catalogue/search/remember';
+import { once } from '../../../domain/remember';
 import { matchKey } from '../clean/text';
 import { memoize } from '../collections';
 import type { Point } from '../rows';

@@ -1,4 +1,4 @@
-import { once } from '../../../domain/catalogue/search/remember';
+import { once } from '../../../domain/remember';
 import { matchKey } from '../clean/text';
 import { groupBy, memoize } from '../collections';
 import { readText } from '../files';

@@ -1,7 +1,7 @@
 import type { FeatureCollection, MultiPolygon, Polygon } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection } from 'topojson-specification';
-import { once } from '../../../domain/catalogue/search/remember';
+import { once } from '../../../domain/remember';
 import { readText } from '../files';
 import type { Point } from '../rows';
 import { boxAround, inBox, inOutline, pointsOf } from './geometry';

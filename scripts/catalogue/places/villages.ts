@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { once } from '../../../domain/catalogue/search/remember';
+import { once } from '../../../domain/remember';
 import { sole } from '../collections';
 import type { Point } from '../rows';
 

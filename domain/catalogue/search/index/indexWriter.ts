@@ -1,3 +1,4 @@
+import { recentValues } from '../../../remember';
 import { isCountry, type RecordType } from '../../kinds';
 import type { AnyRecord } from '../../packs/catalogues';
 import type { Summary } from '../../tables';
@@ -10,7 +11,6 @@ import {
   townPhrases,
 } from '../language/synonyms';
 import { isUnspaced, pairsOf, phrasesOf, spellingsOf } from '../language/words';
-import { recentValues } from '../remember';
 import { FIELD, KEY, KEY_SEPARATOR, type RegionKeyOf, type Shards } from './layout';
 import { writeList, writeSet } from './postings';
 import { writeTermTable } from './termTable';

@@ -1,7 +1,7 @@
+import { once, recentValues } from '../../../remember';
 import type { RecordType } from '../../kinds';
 import { perType } from '../../packs/catalogues';
 import type { CatalogueTables, Summary } from '../../tables';
-import { once, recentValues } from '../remember';
 import {
   addDoc,
   BLOCK_SIZE,

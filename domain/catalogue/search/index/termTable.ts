@@ -1,5 +1,5 @@
+import { recentValues } from '../../../remember';
 import { MAX_PACK_BYTES } from '../../tables';
-import { recentValues } from '../remember';
 
 /*
  * A sorted table that is searched as text, with nothing parsed beforehand. Each of its shards is

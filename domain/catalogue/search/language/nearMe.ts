@@ -1,6 +1,6 @@
 import phrases from '../../../../content/search/nearMe.json';
+import { once } from '../../../remember';
 import { foldText } from '../../../text';
-import { once } from '../remember';
 import { isUnspaced } from './words';
 
 const pattern = once(() => {

@@ -1,5 +1,5 @@
 import lists from '../../../../content/search/smallWords.json';
-import { once } from '../remember';
+import { once } from '../../../remember';
 import { withoutTradeEnding } from './japanese';
 import { isUnspaced, wordsOf } from './words';
 

@@ -3,8 +3,8 @@ import styles from '../../../../content/catalogue/styles.json';
 import otherNames from '../../../../content/search/names.json';
 import translations from '../../../../content/search/terms.json';
 import towns from '../../../../content/search/towns.json';
+import { once } from '../../../remember';
 import type { Category } from '../../kinds';
-import { once } from '../remember';
 import { isSmallWord } from './smallWords';
 import { isUnspaced, PHRASE_JOINER, phraseOf, phrasesOf, wordsOf } from './words';
 

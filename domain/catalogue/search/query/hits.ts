@@ -1,3 +1,4 @@
+import { once } from '../../../remember';
 import type { RecordType } from '../../kinds';
 import { inNameOrder } from '../../packs/nameOrder';
 import type { Summary } from '../../tables';
@@ -13,7 +14,6 @@ import {
   type Test,
 } from '../index/docSets';
 import type { SearchIndex } from '../index/openIndex';
-import { once } from '../remember';
 import type { Match } from './match';
 
 /** The matches of one type. Nothing is counted, ranked or read until it is asked for. */

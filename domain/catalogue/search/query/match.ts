@@ -1,8 +1,8 @@
+import { once } from '../../../remember';
 import { inAny, isEmpty, passing, type DocSet, type Selection, type Test } from '../index/docSets';
 import { isRegionKey, KEY } from '../index/layout';
 import type { SearchIndex } from '../index/openIndex';
 import { isDescribingWord, leadsToPlace, lengthsOf } from '../language/smallWords';
-import { once } from '../remember';
 import { evidenceFor, placesOf, type Evidence } from './evidence';
 import { isUnderstood } from './readPhrases';
 import type { Word } from './readQuery';

@@ -1,7 +1,7 @@
+import { once, recentValues } from '../../../remember';
 import type { SearchIndex } from '../index/openIndex';
 import { exactly, type TermTable } from '../index/termTable';
 import { PHRASE_JOINER, unique } from '../language/words';
-import { once, recentValues } from '../remember';
 import { beginsTown } from './readPhrases';
 
 const KEPT_WORDS = 48;
