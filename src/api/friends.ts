@@ -5,8 +5,7 @@ import type { InboxItem } from '../../domain/friends/inbox';
 import { INBOX_WINDOW } from '../../domain/friends/limits';
 import { db } from './firebase';
 import { watchDocument, watchQuery } from './watch';
-
-const withMember = (uid: string) => where('memberIds', 'array-contains', uid);
+import { withMember } from './withMember';
 
 export const watchFriendList = (uid: string) =>
   watchDocument<FriendList>(doc(db, 'users', uid, 'friendList', 'all'));

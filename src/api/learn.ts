@@ -6,7 +6,6 @@ import {
   query,
   serverTimestamp,
   setDoc,
-  where,
   type FieldValue,
 } from 'firebase/firestore';
 import type { Challenge } from '../../domain/learn/challenges';
@@ -18,10 +17,10 @@ import { roomAnswerId, type Room, type RoomAnswer, type Round } from '../../doma
 import { rethrowTranslated } from './errors';
 import { db } from './firebase';
 import { watchDocument, watchQuery } from './watch';
+import { withMember } from './withMember';
 
 const CHALLENGES_LISTED = 50;
 
-const withMember = (uid: string) => where('memberIds', 'array-contains', uid);
 const answerRef = (roomId: string, index: number, uid: string) =>
   doc(db, 'rooms', roomId, 'answers', roomAnswerId(index, uid));
 

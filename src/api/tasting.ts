@@ -1,4 +1,4 @@
-import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import { collection, doc, limit, orderBy, query } from 'firebase/firestore';
 import type { z } from 'zod';
 import { reasonOf, Refusal } from '../../domain/calls/refusal';
 import { FLIGHT_LIMITS, glassOf, type Flight } from '../../domain/tasting/flights';
@@ -13,6 +13,7 @@ import { db } from './firebase';
 import { serverTime } from './serverClock';
 import { syncedDocuments } from './syncedDocuments';
 import { watchDocument, watchQuery } from './watch';
+import { withMember } from './withMember';
 
 export interface WatchedRemote<Body> extends Remote<Body> {
   watch(onChange: () => void, onDropped: () => void): () => void;
@@ -62,7 +63,7 @@ export const watchFlights = (uid: string) =>
   watchQuery<Flight>(
     query(
       collection(db, 'flights'),
-      where('memberIds', 'array-contains', uid),
+      withMember(uid),
       orderBy('createdAt', 'desc'),
       limit(FLIGHT_LIMITS.listed),
     ),

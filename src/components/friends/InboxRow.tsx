@@ -4,10 +4,10 @@ import type { Person } from '../../../domain/friends/friendship';
 import { linkTargetOf, type InboxEntry, type InboxTarget } from '../../../domain/friends/inbox';
 import { useCramped, USUAL_PHONE } from '../../hooks/common/useCramped';
 import { useEntryActions } from '../../hooks/friends/useInboxActions';
+import { describeEntry } from '../../i18n/inboxText';
 import type { IconName } from '../../platform/Icon';
 import { colors, radius } from '../../theme';
 import { Avatar, Button, IconButton, ListRow } from '../common';
-import { describeEntry } from './describeEntry';
 import { IconDisc } from './IconDisc';
 
 const ICONS: Record<InboxTarget['kind'], IconName> = {

@@ -24,7 +24,6 @@ interface Props {
   /** The picker stays open: close it once the work is done. */
   onConfirm: (recipients: Recipients) => unknown;
   onClose: () => void;
-  initial?: Recipients;
   busy?: boolean;
   error?: string;
   friendsOnly?: boolean;
@@ -44,7 +43,6 @@ function OpenPicker({
   confirmLabel,
   onConfirm,
   onClose,
-  initial = NOBODY,
   busy,
   error,
   friendsOnly,
@@ -55,7 +53,7 @@ function OpenPicker({
   const { friends } = useFriends();
   const groups = useGroups();
   const [query, setQuery] = useState('');
-  const [chosen, setChosen] = useState(initial);
+  const [chosen, setChosen] = useState(NOBODY);
   const groupList = useMemo(
     () => listByName((!friendsOnly && groups.value) || []),
     [friendsOnly, groups.value],

@@ -1,30 +1,19 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { listFriends, type Listed } from '../../../domain/friends/friendList';
 import type { Names, Person } from '../../../domain/friends/friendship';
 import { watchFriendList } from '../../api/friends';
 import { storedFriendNames } from '../../storage/friends';
-import { userStore } from '../../storage/stores';
 import type { Remote } from '../common/remote';
+import { useLastSeen } from '../common/useLastSeen';
 import { useLive } from '../common/useLive';
-import { useStored } from '../common/useStored';
 
 const NOBODY: Names = {};
 
 /** Friends in name order. The list as last seen stands in until the server answers. */
 export function useFriendList(uid: string): Remote<Listed<Person>[]> {
   const live = useLive(useMemo(() => watchFriendList(uid), [uid]));
-  const [stored, store] = useStored<Names | undefined>(
-    userStore(uid),
-    storedFriendNames,
-    undefined,
-  );
   const confirmed = live.status === 'ready' ? (live.value?.names ?? NOBODY) : undefined;
-
-  useEffect(() => {
-    if (confirmed) store(() => confirmed);
-  }, [confirmed, store]);
-
-  const names = confirmed ?? stored;
+  const names = useLastSeen(storedFriendNames, confirmed);
   const value = useMemo(() => listFriends(names ?? NOBODY), [names]);
 
   return useMemo(() => {

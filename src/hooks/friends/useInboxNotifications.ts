@@ -1,10 +1,10 @@
-import { useIsFocused, type NavigationContainerRef } from '@react-navigation/native';
+import { type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { linkTargetOf, type InboxEntry } from '../../../domain/friends/inbox';
-import { describeEntry } from '../../components/friends/describeEntry';
 import { useFriends } from '../../context/FriendsContext';
+import { describeEntry } from '../../i18n/inboxText';
 import { pushFor } from '../../navigation/linkRoutes';
 import type { MemberParams } from '../../navigation/types';
 import { reportError } from '../../platform/crashReports';
@@ -14,9 +14,6 @@ import {
   watchNotificationTaps,
 } from '../../platform/notifications';
 import { push } from '../../platform/push';
-import { storedAskedToNotify } from '../../storage/friends';
-import { deviceStore } from '../../storage/stores';
-import { useStored } from '../common/useStored';
 import { markOpened } from './useInboxActions';
 
 type Navigation = NavigationContainerRef<MemberParams>;
@@ -81,17 +78,4 @@ function useTaps(navigation: Navigation | undefined): void {
     navigation.dispatch(pushFor(target));
     markOpened(entry);
   }, [navigation, tappedId, unopened]);
-}
-
-/** Asks once, when the user is on this screen and has somebody to hear from. */
-export function useAskToNotify(): void {
-  const { friends, asked } = useFriends();
-  const [done, setDone, loaded] = useStored(deviceStore, storedAskedToNotify, false);
-  const due = useIsFocused() && loaded && !done && (asked.length > 0 || !!friends.value?.length);
-
-  useEffect(() => {
-    if (!due) return;
-    setDone(() => true);
-    push.requestPermission().catch(reportError);
-  }, [due, setDone]);
 }

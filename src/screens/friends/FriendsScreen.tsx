@@ -24,9 +24,9 @@ import { PersonRow } from '../../components/friends/PersonRow';
 import { PersonSheet } from '../../components/friends/PersonSheet';
 import { WaysToAdd } from '../../components/friends/WaysToAdd';
 import { useFriends } from '../../context/FriendsContext';
+import { useAskToNotify } from '../../hooks/friends/useAskToNotify';
 import { useFriendsPane } from '../../hooks/friends/useFriendsPane';
 import { useGroups } from '../../hooks/friends/useGroup';
-import { useAskToNotify } from '../../hooks/friends/useInboxNotifications';
 import { useWholeInbox } from '../../hooks/friends/useWholeInbox';
 import { space } from '../../theme';
 

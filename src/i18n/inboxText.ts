@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { InboxEntry } from '../../../domain/friends/inbox';
+import type { InboxEntry } from '../../domain/friends/inbox';
 
 const INVITES = ['group', 'room', 'flight', 'challenge'] as const;
 
