@@ -20,8 +20,17 @@ async function publish(moderator: Person, type: ListingType, changes: Fields) {
 /** A producer of the test's own, with one venue. */
 export async function newMeadery(moderator: Person, venue: Fields) {
   const name = uniquely('Kelp Hive');
-  const producerId = await publish(moderator, 'producer', { name, kind: 'meadery', regionId: 'au' });
-  const venueId = await publish(moderator, 'venue', { name: 'Honey Shed', producerId, position: DOOR, ...venue });
+  const producerId = await publish(moderator, 'producer', {
+    name,
+    kind: 'meadery',
+    regionId: 'au',
+  });
+  const venueId = await publish(moderator, 'venue', {
+    name: 'Honey Shed',
+    producerId,
+    position: DOOR,
+    ...venue,
+  });
   return { name, producerId, venueId };
 }
 
@@ -36,10 +45,17 @@ export async function pickRecord(phone: Phone, name: string) {
   await sheet.getByRole('button', { name }).first().click();
 }
 
-export const caseAbout = (phone: Phone, text: string) => phone.page.getByTestId('case').filter({ hasText: text });
-export const outcomeOf = (phone: Phone, text: string) => phone.page.getByTestId('outcome').filter({ hasText: text, visible: true });
+export const caseAbout = (phone: Phone, text: string) =>
+  phone.page.getByTestId('case').filter({ hasText: text });
+export const outcomeOf = (phone: Phone, text: string) =>
+  phone.page.getByTestId('outcome').filter({ hasText: text, visible: true });
 
-export async function rule(phone: Phone, text: string, verb: string, beforeConfirming?: () => Promise<void>) {
+export async function rule(
+  phone: Phone,
+  text: string,
+  verb: string,
+  beforeConfirming?: () => Promise<void>,
+) {
   await caseAbout(phone, text).getByRole('button', { name: verb }).click();
   await beforeConfirming?.();
   const sheet = phone.page.getByTestId('sheet');

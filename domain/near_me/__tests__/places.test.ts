@@ -221,9 +221,18 @@ describe('finding places nearby', () => {
 
   test('a door a short walk away comes before a place known only by its town', () => {
     const town = tablesOf({
-      venues: [venue('somewhere', 47, 4, { approximate: true }), venue('door', 47.005, 4), venue('edge', 47.02, 4)],
+      venues: [
+        venue('somewhere', 47, 4, { approximate: true }),
+        venue('door', 47.005, 4),
+        venue('edge', 47.02, 4),
+      ],
     });
-    const { matches } = findNearby(town, { centre: { lat: 47, lng: 4 }, km: 5, now, filters: NO_FILTERS });
+    const { matches } = findNearby(town, {
+      centre: { lat: 47, lng: 4 },
+      km: 5,
+      now,
+      filters: NO_FILTERS,
+    });
     expect(idsOf(town, matches)).toEqual(['door', 'somewhere', 'edge']);
   });
 

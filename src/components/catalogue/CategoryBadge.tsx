@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CATEGORY_OF_KIND, type Category, type ProducerKind } from '../../../domain/catalogue/kinds';
+import {
+  CATEGORY_OF_KIND,
+  type Category,
+  type ProducerKind,
+} from '../../../domain/catalogue/kinds';
 import { categoryColors, fonts, radius } from '../../theme';
 import { Text } from '../common';
 
@@ -18,6 +22,12 @@ export function CategoryBadge(props: { category: Category } | { kind: ProducerKi
 }
 
 const styles = StyleSheet.create({
-  badge: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.tag },
+  badge: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.tag,
+  },
   label: { fontFamily: fonts.bold },
 });

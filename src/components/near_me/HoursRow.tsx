@@ -31,7 +31,12 @@ export function HoursRow({ day, lines, today, quiet }: Props) {
       </View>
       <View style={styles.lines}>
         {lines.map((line, at) => (
-          <Text key={at} variant={variant} color={quiet ? undefined : 'title'} style={[styles.line, !cramped && styles.atEnd]}>
+          <Text
+            key={at}
+            variant={variant}
+            color={quiet ? undefined : 'title'}
+            style={[styles.line, !cramped && styles.atEnd]}
+          >
             {line}
           </Text>
         ))}

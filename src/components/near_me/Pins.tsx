@@ -100,7 +100,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.success,
   },
   // Wider than any pin, since a pin often stands on it.
-  halo: { ...round, width: 60, height: 60, borderWidth: 1, borderColor: mapColors.user, backgroundColor: mapColors.userHalo },
+  halo: {
+    ...round,
+    width: 60,
+    height: 60,
+    borderWidth: 1,
+    borderColor: mapColors.user,
+    backgroundColor: mapColors.userHalo,
+  },
   dot: {
     ...round,
     width: 16,

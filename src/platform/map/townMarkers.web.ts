@@ -18,7 +18,10 @@ const boxAround = ({ x, y }: { x: number; y: number }, width: number, height: nu
   L.bounds([x - width / 2, y - height / 2], [x + width / 2, y + height / 2]);
 
 function labelIcon(name: string, width: number, drop: number) {
-  const html = Object.assign(document.createElement('div'), { textContent: name, ariaHidden: 'true' });
+  const html = Object.assign(document.createElement('div'), {
+    textContent: name,
+    ariaHidden: 'true',
+  });
   Object.assign(html.style, {
     font: FONT,
     color: mapColors.label,
@@ -43,9 +46,10 @@ export function townMarkers(towns: TownLabel[], pins: LatLng[], view: Viewport):
     if (labelled.some((other) => other.distanceTo([x, y]) < PIN)) continue;
     labelled.push(L.point(x, y));
     const width = ruler.measureText(town.name).width + 6;
-    const spot = DROPS.map((drop) => ({ drop, box: boxAround({ x, y: y + drop }, width, LINE) })).find(
-      ({ box }) => screen.contains(box) && !taken.some((other) => other.overlaps(box)),
-    );
+    const spot = DROPS.map((drop) => ({
+      drop,
+      box: boxAround({ x, y: y + drop }, width, LINE),
+    })).find(({ box }) => screen.contains(box) && !taken.some((other) => other.overlaps(box)));
     if (!spot) continue;
     taken.push(spot.box);
     const marker = L.marker([town.lat, nearestCopy(town.lng, view.lng)], {

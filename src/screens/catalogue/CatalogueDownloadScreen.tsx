@@ -40,19 +40,21 @@ export function CatalogueDownloadScreen() {
     ),
   });
 
-  const buttons = (<ButtonRow>      {status !== 'none' && (
+  const buttons = (
+    <ButtonRow>
+      {' '}
+      {status !== 'none' && (
         <Button
           variant="neutral"
           label={t(status === 'done' ? 'catalogue.download.remove' : 'common.cancel')}
           onPress={remove.run}
         />
       )}
-    
       {status === 'none' && (
         <Button icon="download-outline" label={t('catalogue.download.start')} onPress={start} />
       )}
       {status === 'stopped' && <Button label={t('catalogue.download.resume')} onPress={start} />}
-</ButtonRow>
+    </ButtonRow>
   );
 
   return (
@@ -75,7 +77,11 @@ export function CatalogueDownloadScreen() {
             )}
             <View>
               <ListRow inset title={t('catalogue.download.core')} {...availability(true)} />
-              <ListRow inset title={t('catalogue.download.rest')} {...availability(status === 'done')} />
+              <ListRow
+                inset
+                title={t('catalogue.download.rest')}
+                {...availability(status === 'done')}
+              />
             </View>
           </>
         )}

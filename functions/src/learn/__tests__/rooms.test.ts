@@ -188,12 +188,10 @@ test('of ten who rush for the last nine seats, exactly one is refused', async ()
     host.uid,
     ...Array.from({ length: MAX_PLAYERS - 10 }, (_, seat) => `guest${seat}`),
   ];
-  await rooms
-    .doc(roomId)
-    .update({
-      memberIds: seated,
-      players: Object.fromEntries(seated.map((id) => [id, newPlayer(id)])),
-    });
+  await rooms.doc(roomId).update({
+    memberIds: seated,
+    players: Object.fromEntries(seated.map((id) => [id, newPlayer(id)])),
+  });
   const crowd = await Promise.all(Array.from({ length: 10 }, () => newCaller('Guest')));
 
   const outcomes = await Promise.all(

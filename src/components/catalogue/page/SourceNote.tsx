@@ -15,7 +15,9 @@ export function SourceNote({ record }: { record: AnyRecord }) {
   function describe({ id, name, year }: Source) {
     if (isEditor(id)) return t(`catalogue.source.${id}`);
     if (id === 'starter') return t('catalogue.source.starter', { year });
-    return year ? t('catalogue.source.dated', { name, year }) : t('catalogue.source.named', { name });
+    return year
+      ? t('catalogue.source.dated', { name, year })
+      : t('catalogue.source.named', { name });
   }
 
   const lines = sources.map(describe);
