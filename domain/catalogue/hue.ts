@@ -19,6 +19,7 @@ const HUES: Partial<Record<Category, [Hue, RegExp][]>> = {
   ],
   spirits: [
     ['clear', /\bgin\b|vodka|grappa|pisco|fruit brandy|ouzo|arak|baijiu|shochu|awamori|soju/],
+    ['amber', /whisk|bourbon|brandy|cognac|armagnac|calvados|rh?um|amaro/],
   ],
 };
 

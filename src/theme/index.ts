@@ -44,11 +44,11 @@ export const categoryColors: Record<Category | 'other', string> = {
 
 /** What is in the glass, in the pictures of drinks. */
 export const hueColors = {
-  straw: '#dcc65c',
+  straw: '#ebcb5e',
   pink: '#f7a1a8',
   amber: '#cf7a26',
   black: '#2b160c',
-  clear: '#bfdde6',
+  clear: '#a9d4e8',
 };
 
 export const space = {

@@ -3,6 +3,8 @@ import { foldText } from '../../text';
 const WEB_ADDRESS = /^https?:\/\/(?:[^\s/?#\\]*@)?(?:www\.)?([^\s/?#\\@]+)(?:[/?#]\S*)?$/i;
 const FIRST_NUMBER = /\+?\d[\d\s().\-‐–/]*/;
 const SHORTEST_NUMBER = 5;
+/** A comma, or the Japanese for city, ward, town or village. */
+const NAMES_A_TOWN = /[,市区町村]/;
 
 /** Only http and https open. `host` is where the address really leads, whatever precedes an `@`. */
 export function websiteLink(address: string | undefined) {
@@ -21,5 +23,5 @@ export function phoneLink(phone: string): string | undefined {
 /** A street alone would not be found by the map that it is pasted into. */
 export function fullAddress({ address, town }: { address?: string; town?: string }) {
   const lacksTown = address && town && !foldText(address).includes(foldText(town));
-  return lacksTown && !address.includes(',') ? `${address}, ${town}` : address;
+  return lacksTown && !NAMES_A_TOWN.test(address) ? `${address}, ${town}` : address;
 }

@@ -85,6 +85,7 @@ export const INVENTED_SOURCES = {
   'osm-breweries-canada/breweries.tsv': lines(
     'id,name,address_1,city,state,postal_code,country,latitude,longitude,phone,website_url',
     'osm:node:9,Loonwater Brewing,1 Dock St,Calgary,Alberta,,Canada,51.04,-114.07,,',
+    'osm:node:19,Puck Sports Bar,,Calgary,Alberta,,Canada,51.06,-114.09,,',
     'dir:1,Secret Brewing,,Calgary,Alberta,,Canada,51.05,-114.08,,',
   ).replaceAll(',', '\t'),
   'openbrewerydb/breweries.csv': lines(

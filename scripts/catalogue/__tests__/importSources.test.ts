@@ -100,6 +100,7 @@ describe('the pinned sources', () => {
     ['Cave coopérative', 'named only by its trade'],
     ['Clos Perdu', 'closed'],
     ['Le Bouchon', 'not a producer'],
+    ['Puck Sports Bar', 'a bar or restaurant with no sign of brewing'],
     ['Q123', 'named only by a Wikidata id'],
     ['Glen Gone', 'nothing shows that it is still open'],
     ['Shut Brewing', 'closed'],

@@ -48,9 +48,12 @@ export const importOpenBeerDatabase: Importer = (folder, report) => {
     'style_id',
     'abv',
   ]);
-  const styles = groupBy(readTable(join(folder, 'styles.csv'), ['id', 'style_name']), (s) => [
-    s.id,
-  ]);
+  const styles = groupBy(
+    readTable(join(folder, 'styles.csv'), ['id', 'style_name']).filter(
+      ({ style_name }) => style_name !== 'Out of Category',
+    ),
+    (s) => [s.id],
+  );
   const geocodes = groupBy(
     readTable(join(folder, 'geocodes.csv'), ['brewery_id', 'latitude', 'longitude', 'accuracy']),
     (geocode) => [geocode.brewery_id],

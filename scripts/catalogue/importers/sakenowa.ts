@@ -1,12 +1,13 @@
 import { join } from 'node:path';
 import { z } from 'zod';
 import { withoutCompanyMark } from '../clean/japanese';
-import { groupBy } from '../collections';
+import { groupBy, mapDefined } from '../collections';
 import { readJson } from '../files';
 import type { DrinkRow, Importer } from '../rows';
 import { openJapanesePlaces } from './japanMunicipalities';
 
 const source = 'sakenowa';
+const MANY_BREWERIES = 'たくさんの蔵元';
 /** An id, a name and the parent's id. */
 const rowSchema = z.tuple([z.number(), z.string(), z.number()]);
 const tableSchema = z.object({ rows: z.array(rowSchema) });
@@ -31,11 +32,14 @@ export const importSakenowa: Importer = (folder, report) => {
   }
 
   return {
-    producers: breweries.map(([id, name, areaId]) => {
+    producers: mapDefined(breweries, ([id, name, areaId]) => {
+      const ref = `brewery ${id}`;
+      if (name.includes(MANY_BREWERIES))
+        return report.leftOut({ source, ref, name }, 'not a producer');
       const place = placeOf(areas[areaId] ?? '');
       return {
         source,
-        ref: `brewery ${id}`,
+        ref,
         key: `${source}:${id}`,
         name: withoutCompanyMark(name),
         kind: 'sake_brewery',

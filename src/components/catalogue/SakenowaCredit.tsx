@@ -27,7 +27,11 @@ export function SakenowaCredit({ shown, underList }: Props) {
       onPress={() => open(sourceById('sakenowa')!.url!)}
       style={[styles.link, underList && styles.bar]}
     >
-      <Text variant="secondary" color="accent" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant={underList ? 'caption' : 'secondary'}
+        color="accent"
+        maxFontSizeMultiplier={1.3}
+      >
         {credit}
       </Text>
     </Touchable>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Poured } from '../../../domain/tasting/notes';
+import { useCatalogue } from '../../context/CatalogueContext';
 import { useCramped } from '../../hooks/common/useCramped';
 import { space } from '../../theme';
 import { KindArt } from '../catalogue/KindArt';
@@ -18,12 +19,14 @@ interface Props {
 
 export function DrinkLine({ drink, letter, trailing, children }: Props) {
   const cramped = useCramped();
+  const { tables } = useCatalogue();
+  const style = drink.drinkId && tables?.summary('drink', drink.drinkId)?.style;
   return (
     <View style={styles.line}>
       {letter ? (
         <LetterDisc letter={letter} />
       ) : (
-        <KindArt category={drink.category} size={cramped ? 44 : 56} />
+        <KindArt category={drink.category} drinkStyle={style} size={cramped ? 44 : 56} />
       )}
       <View style={styles.words}>
         <Text variant="strong">{drink.drinkName}</Text>

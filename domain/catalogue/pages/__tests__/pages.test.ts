@@ -36,6 +36,10 @@ test.each([
   expect(fullAddress({ address, town: 'Napa' })).toBe(full);
 });
 
+test('a Japanese address does not get its town again in Latin letters', () => {
+  expect(fullAddress({ address: '新潟県上越市1-2', town: 'Jōetsu' })).toBe('新潟県上越市1-2');
+});
+
 test('a record shows a day only where it has one of its own', () => {
   const dateOf = (...source: string[]) => provenanceOf({ source, updatedAt: 5 }).updatedAt;
   expect(dateOf('x-wines')).toBeUndefined();

@@ -151,11 +151,12 @@ const KILN: Shape[] = [
   ['deep', [70, 80, 90].map((x) => box(x, 81, 5, 8)).join('')],
 ];
 
-const STRAW_CASK: Shape[] = [
-  ['light', 'M36 38h48q6 0 6 8l-3 46q0 6-6 6h-42q-6 0-6-6l-3-46q0-8 6-8z'],
-  ['main', disc(60, 68, 13)],
-  ['light', 'M53 65h14M60 60v15M55 72h10', 2],
-  ['shade', 'M30 48h60M33 89h54M41 37l1 60M79 37l-1 60M52 37q8-10 16 0', 3],
+/** The ball of cedar that a sake brewery hangs under its eaves. */
+const CEDAR_BALL: Shape[] = [
+  ['light', 'M60 32v18', 2.5],
+  ['main', disc(60, 70, 23)],
+  ['shade', 'M49 59l3 4M62 54v5M72 61l-3 3M44 72h5M58 68l2 5M75 74l-5-1M51 84l3-4M66 85l-2-5', 2],
+  ['light', 'M60 20q15 14 36 18l-2 7q-19-3-34-13q-15 10-34 13l-2-7q21-4 36-18z'],
 ];
 
 /** A producer gets one of its kind's pictures, so that a list of them does not repeat. */
@@ -163,7 +164,7 @@ export const PRODUCER_ART: Record<ProducerKind, Shape[][]> = {
   winery: [EMBLEMS.winery, VILLA, GRAPES, CASKS],
   brewery: [EMBLEMS.brewery, BREWHOUSE, HOP_CONE],
   distillery: [EMBLEMS.distillery, KILN, CASKS],
-  sake_brewery: [EMBLEMS.sake_brewery, STRAW_CASK],
+  sake_brewery: [EMBLEMS.sake_brewery, CEDAR_BALL],
   meadery: [EMBLEMS.meadery],
   cidery: [EMBLEMS.cidery, CASKS],
   other: [EMBLEMS.other],
