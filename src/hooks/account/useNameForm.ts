@@ -17,7 +17,7 @@ export function useNameForm(initial: string, save: (displayName: string) => unkn
   const field = {
     control,
     name: 'displayName',
-    label: t('common.name'),
+    label: t('account.name.label'),
     autoComplete: 'name',
     autoFocus: true,
     maxLength: MAX_NAME_LENGTH,
