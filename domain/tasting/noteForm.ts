@@ -97,6 +97,17 @@ export function noteOf(form: CheckedForm, createdAt: number): Note {
   };
 }
 
+/** False for the draft that is left behind when the app is killed just after saving it. */
+export function changesNote(draft: NoteForm, saved: Note): boolean {
+  const checked = noteFormSchema.safeParse(draft).data;
+  const asText = (note: Note) => {
+    const { values, ...rest } = formOf(note);
+    return JSON.stringify([rest, Object.entries(values).sort()]);
+  };
+  const glass = saved.flight && { ...pouredOf(saved), flight: saved.flight };
+  return !checked || asText({ ...noteOf(checked, saved.createdAt), ...glass }) !== asText(saved);
+}
+
 /** An emptied answer is taken out. */
 export function withAnswer(answers: Answers, fieldId: string, answer: Answer | undefined): Answers {
   const { [fieldId]: _before, ...others } = answers;

@@ -1,5 +1,13 @@
 import { standardFields } from '../grids';
-import { blankForm, carryOver, formOf, noteFormSchema, noteOf, withAnswer } from '../noteForm';
+import {
+  blankForm,
+  carryOver,
+  changesNote,
+  formOf,
+  noteFormSchema,
+  noteOf,
+  withAnswer,
+} from '../noteForm';
 import { noteSchema, type Note } from '../notes';
 
 const check = (typed: object) =>
@@ -57,4 +65,13 @@ test('another grid keeps the answers it has a place for, and says when it has no
   const answers = { tannin: 4, body: 3, comments: 'Firm' };
   expect(carryOver(answers, beer)).toEqual({ kept: { body: 3, comments: 'Firm' }, loses: true });
   expect(carryOver(withAnswer(answers, 'tannin', undefined), beer).loses).toBe(false);
+});
+
+test('a draft that was already saved changes nothing, so it cannot undo a later edit', () => {
+  const values = { fizz: 2, aromas: ['pear'] };
+  const draft = { ...blankForm(undefined, 'cider'), drinkName: ' Perry ', score: '88 ', values };
+  const saved = { ...noteOf(check(draft).data!, 5), values: { aromas: ['pear'], fizz: 2 } };
+  expect(changesNote(draft, saved)).toBe(false);
+  for (const typed of [{ score: '89' }, { score: '8x' }, { drinkName: 'Cider' }, { values: {} }])
+    expect(changesNote({ ...draft, ...typed }, saved)).toBe(true);
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { glassFacts, glassOf } from '../../../domain/tasting/flights';
 import {
   blankForm,
+  changesNote,
   formOf,
   pouredFrom,
   type Draft,
@@ -61,7 +62,7 @@ export function useNoteSubject(asked: { noteId?: string; drinkId?: string }): Re
     waiting: entry?.waiting ?? false,
     glass,
     untouched: saved ? formOf(saved) : blankForm(glass ?? (drink && pouredFrom(drink)), usual),
-    draft: draft?.form,
+    draft: draft && (!saved || changesNote(draft.form, saved)) ? draft.form : undefined,
     startedFrom: saved ? undefined : (draft?.startedFrom ?? startedFrom),
   };
   return { status: 'ready', value, stale: false, retry };
