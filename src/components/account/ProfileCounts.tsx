@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/common/useCramped';
 import { useFormat } from '../../hooks/common/useFormat';
 import { colors, radius, space } from '../../theme';
 import { Text, Touchable } from '../common';
@@ -9,6 +10,7 @@ export function ProfileCounts({
   counts: { label: string; count: number | undefined; onPress(): void }[];
 }) {
   const format = useFormat();
+  const cramped = useCramped();
   return (
     <View style={styles.card}>
       {counts.map(({ label, count, onPress }) => {
@@ -18,7 +20,7 @@ export function ProfileCounts({
             key={label}
             label={`${label}, ${figure}`}
             onPress={onPress}
-            style={styles.count}
+            style={[styles.count, cramped && styles.half]}
           >
             <Text variant="title">{figure}</Text>
             <Text variant="caption">{label}</Text>
@@ -37,6 +39,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.divider,
   },
+  half: { width: '50%' },
   count: {
     flexGrow: 1,
     alignItems: 'center',
