@@ -17,7 +17,7 @@ export function PictureCard({ title, lines = [], picture, pictureHeight, onPress
     <Touchable label={[title, ...lines].join(', ')} onPress={onPress} style={[styles.card, style]}>
       <View style={{ height: pictureHeight }}>{picture}</View>
       <View style={styles.words}>
-        <Text variant="label" centered={lines.length === 0} maxFontSizeMultiplier={1.3}>
+        <Text variant="label" centered={lines.length === 0} maxFontSizeMultiplier={1.2}>
           {title}
         </Text>
         {lines.map((line) => (
