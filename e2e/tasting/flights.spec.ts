@@ -61,7 +61,7 @@ test('@check8 @tasting a blind flight shows a guest only letters until the host 
   camera.pointAt(await host.page.screenshot());
   await host.tap('Back');
   await guest.tap('Join a flight');
-  await guest.tap('Scan a QR code');
+  await guest.tap('Scan a QR');
   await guest.tap('Join');
   await expect(guest.text(/^Glass .$/)).toHaveText(['Glass A', 'Glass B', 'Glass C']);
   await score(guest, 'A', '90');
