@@ -90,3 +90,6 @@ export function readCodeOrLink(
   const targets = links.flatMap((link) => parseLink(link, origin) ?? []);
   return targets.find((target) => target.kind === kind) ?? targets[0];
 }
+
+export const withoutTarget = <Target extends LinkTarget>(targets: Target[], target: LinkTarget) =>
+  targets.filter((each) => !isSameTarget(each, target));

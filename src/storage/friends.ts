@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { codeSchema } from '../../domain/codes';
 import { linkTargetSchema } from '../../domain/links';
 import { storedValue } from './storedValue';
 
@@ -10,5 +9,9 @@ export const storedAskedToNotify = storedValue('askedToNotify', 1, z.boolean());
 
 /** An account's: the friend list as last seen. */
 export const storedFriendNames = storedValue('friendNames', 1, z.record(z.string(), z.string()));
-/** An account's: friend codes that the server has not answered for. */
-export const storedKeptCodes = storedValue('keptFriendCodes', 1, z.array(codeSchema('friend')));
+/** An account's: codes that the server has not answered for. */
+export const storedKeptCodes = storedValue(
+  'keptCodes',
+  1,
+  z.array(z.object({ kind: z.enum(['friend', 'flight', 'room']), id: z.string() })),
+);

@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { reasonOf, Refusal, type Reason } from '../../../domain/calls/refusal';
 import type { CodeOwner } from '../../../domain/friends/calls';
 import { call } from '../../api/call';
@@ -8,16 +7,14 @@ import { useFriends } from '../../context/FriendsContext';
 import { haptics } from '../../platform/haptics';
 import { useAction } from '../common/useAction';
 import { useFetched } from '../common/useFetched';
-import { useKeptCodes } from './useKeptCodes';
+import { useKeptCodes, useKeptUntilAnswered } from './useKeptCodes';
 
 /** Whether trying the same code again cannot help. */
 const isFinal = (reason: Reason) =>
   reason === 'friends.errors.ownCode' || reason === 'friends.errors.unknownCode';
 
-/** Looks a code up. It is kept on the phone until the user has seen the answer. */
 export function useCodeOwner(code: string) {
   const isOwn = useAccount().account.friendCode === code;
-  const { keep, forget } = useKeptCodes();
   const owner = useFetched(
     useCallback(async () => {
       if (isOwn) throw new Refusal('friends.errors.ownCode');
@@ -27,12 +24,7 @@ export function useCodeOwner(code: string) {
 
   const answered =
     isOwn || owner.status === 'ready' || (owner.status === 'error' && isFinal(owner.reason));
-  // After sign-up, one link's card can lie under another's.
-  const inView = useIsFocused();
-  useEffect(() => {
-    if (!answered) keep(code);
-    else if (inView) forget(code);
-  }, [answered, code, forget, inView, keep]);
+  useKeptUntilAnswered('friend', code, answered);
 
   // A flight's code looks just like a friend's, and a newcomer types it into the first field they find.
   const isUnknown = owner.status === 'error' && owner.reason === 'friends.errors.unknownCode';
@@ -66,12 +58,12 @@ export function useFriendRequest(code: string, owner: CodeOwner) {
 
   const request = useAction(
     async () => {
-      keep(code);
+      keep('friend', code);
       const relation = await call('requestFriend', { code }).catch((error: unknown) => {
-        if (isFinal(reasonOf(error))) forget(code);
+        if (isFinal(reasonOf(error))) forget('friend', code);
         throw error;
       });
-      forget(code);
+      forget('friend', code);
       haptics.success();
       setStanding((current) => (current === standing ? relation : current));
     },

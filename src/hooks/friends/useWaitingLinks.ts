@@ -1,14 +1,12 @@
 import { useCallback, useEffect } from 'react';
 import { MAX_KEPT } from '../../../domain/friends/limits';
-import { isSameTarget, parseLink, type LinkTarget } from '../../../domain/links';
+import { parseLink, withoutTarget, type LinkTarget } from '../../../domain/links';
 import { linkOrigin, watchLinks } from '../../platform/links';
 import { storedWaitingLinks } from '../../storage/friends';
 import { deviceStore } from '../../storage/stores';
 import { useStored } from '../common/useStored';
 
 const NONE: LinkTarget[] = [];
-const without = (links: LinkTarget[], link: LinkTarget) =>
-  links.filter((each) => !isSameTarget(each, link));
 
 /** Every link waits here, through sign-up and restarts, until a member's screens can show it. */
 export function useWaitingLinks() {
@@ -16,10 +14,14 @@ export function useWaitingLinks() {
   return {
     links,
     add: useCallback(
-      (link: LinkTarget) => change((before) => [...without(before, link), link].slice(-MAX_KEPT)),
+      (link: LinkTarget) =>
+        change((before) => [...withoutTarget(before, link), link].slice(-MAX_KEPT)),
       [change],
     ),
-    remove: useCallback((link: LinkTarget) => change((before) => without(before, link)), [change]),
+    remove: useCallback(
+      (link: LinkTarget) => change((before) => withoutTarget(before, link)),
+      [change],
+    ),
   };
 }
 

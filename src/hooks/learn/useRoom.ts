@@ -8,6 +8,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useAction } from '../common/useAction';
 import { useFetched } from '../common/useFetched';
+import { useHeartbeat } from '../common/useHeartbeat';
 import { useLive } from '../common/useLive';
 
 export function useRoom(roomId: string) {
@@ -15,7 +16,8 @@ export function useRoom(roomId: string) {
   const navigation = useNavigation();
   const { confirm } = useFeedback();
   const { uid } = useAccount();
-  const room = useLive(useMemo(() => watchRoom(roomId), [roomId]));
+  const followed = useLive(useMemo(() => watchRoom(roomId), [roomId]));
+  const room = useHeartbeat(followed, followed.value?.state !== 'ended');
   const index = room.value?.currentIndex ?? 0;
   const isLive = room.value?.state === 'live';
   const isHost = room.value?.hostId === uid;

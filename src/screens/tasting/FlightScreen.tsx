@@ -9,6 +9,7 @@ import { Mat } from '../../components/tasting/Mat';
 import { RevealSheet } from '../../components/tasting/RevealSheet';
 import { ScoreTable } from '../../components/tasting/ScoreTable';
 import { useTasting } from '../../context/TastingContext';
+import { useHeartbeat } from '../../hooks/common/useHeartbeat';
 import { useEntries } from '../../hooks/tasting/useEntries';
 import { useFlightActions } from '../../hooks/tasting/useFlightActions';
 import { useFlight } from '../../hooks/tasting/useFlights';
@@ -19,7 +20,8 @@ type Tab = 'mat' | 'scores' | 'people';
 
 export function FlightScreen({ route }: ScreenProps<'Flight'>) {
   const { t } = useTranslation();
-  const flight = useFlight(route.params.flightId);
+  const followed = useFlight(route.params.flightId);
+  const flight = useHeartbeat(followed, followed.value?.state !== 'closed');
   if (flight.status === 'ready' && flight.value)
     return <Table key={flight.value.id} flight={flight.value} stale={flight.stale} />;
   return (

@@ -8,10 +8,12 @@ import { serverTime } from '../../../api/serverClock';
 import type { Watcher } from '../../../api/watch';
 import { reportError } from '../../../platform/crashReports';
 import { useFetched } from '../useFetched';
+import { useHeartbeat } from '../useHeartbeat';
 import { useLive } from '../useLive';
 import { useSignalSearch } from '../useSignalSearch';
 
 jest.mock('../../../context/ConnectivityContext', () => ({ useOnline: () => true }));
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 jest.mock('../../../platform/crashReports');
 jest.mock('../../../api/call', () => ({ call: jest.fn() }));
 jest.mock('../../../api/firebase', () => ({ reconnect: jest.fn(async () => undefined) }));
@@ -91,4 +93,20 @@ it('does not cut off a connection that is merely slow', async () => {
   await pass(MINUTE);
   expect(await time).toBe(7);
   expect(reconnect).not.toHaveBeenCalled();
+});
+
+test('a watched mat goes stale in a dead spot, and reconnects once out of it', async () => {
+  const mat = { status: 'ready', value: 'mat', stale: false, retry: jest.fn() } as const;
+  const { result } = renderHook(() => useHeartbeat(mat, true));
+  answerAfter(SECOND);
+  await pass(MINUTE);
+  expect(result.current).toBe(mat);
+  answerAfter(MINUTE);
+  await pass(17 * SECOND);
+  expect(result.current).toMatchObject({ value: 'mat', stale: true });
+  expect(reconnect).not.toHaveBeenCalled();
+  answerAfter(SECOND);
+  await pass(2 * SECOND);
+  expect(result.current).toBe(mat);
+  expect(reconnect).toHaveBeenCalledTimes(1);
 });
