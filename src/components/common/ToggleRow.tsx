@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/common/useCramped';
 import { haptics } from '../../platform/haptics';
 import { colors, radius } from '../../theme';
 import { ListRow, type ListRowProps } from './ListRow';
@@ -9,10 +10,12 @@ interface Props extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'inse
 }
 
 /** The whole row is the switch, since a bare one is smaller than a thumb. */
-export function ToggleRow({ value, onChange, ...row }: Props) {
+export function ToggleRow({ value, onChange, icon, ...row }: Props) {
+  const cramped = useCramped();
   return (
     <ListRow
       {...row}
+      icon={cramped ? undefined : icon}
       role="switch"
       checked={value}
       onPress={() => {

@@ -16,8 +16,8 @@ export function PictureCard({ title, lines = [], picture, pictureHeight, onPress
   return (
     <Touchable label={[title, ...lines].join(', ')} onPress={onPress} style={[styles.card, style]}>
       <View style={{ height: pictureHeight }}>{picture}</View>
-      <View style={styles.words}>
-        <Text variant="label" centered={lines.length === 0} maxFontSizeMultiplier={1.2}>
+      <View style={[styles.words, lines.length === 0 && styles.nameAlone]}>
+        <Text variant="label" centered={lines.length === 0} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
         {lines.map((line) => (
@@ -32,5 +32,6 @@ export function PictureCard({ title, lines = [], picture, pictureHeight, onPress
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, backgroundColor: colors.card, overflow: 'hidden' },
+  nameAlone: { paddingHorizontal: space.xs },
   words: { gap: 2, paddingHorizontal: space.md, paddingVertical: space.sm },
 });
