@@ -18,9 +18,13 @@ test('@friends invites opened with no signal are kept, and a mat notices a dead 
 
   await guest.goOffline();
   for (const kind of ['flight', 'room']) {
-    await guest.restart(`/${kind}/${(await db.doc(`${kind}s/${id}`).get()).get('code')}`);
+    await guest.openLink(`/${kind}/${(await db.doc(`${kind}s/${id}`).get()).get('code')}`);
     await guest.see('Needs a connection');
+    await guest.tap('Back');
   }
+  await guest.tab('Friends');
+  await guest.see('Codes kept for later');
+  await guest.shot('friends-kept-codes');
   await guest.goOnline();
   await guest.restart();
   await guest.tab('Friends');
