@@ -1,11 +1,9 @@
 // `npm run screenshots` saves this tour's pictures for the README.
 import { choose } from './learn/playing';
-import { located, openNearMe, setClock, showMap } from './near_me/nearMe';
+import { located, NAPA, openNearMe, setClock, showMap } from './near_me/nearMe';
 import { accessFaults } from './support/audit/access';
 import { expect, test, type Phone } from './support/phones';
 import { chooseName, createSignIn, passAgeGate } from './support/signUp';
-
-const BERNKASTEL = { latitude: 49.916, longitude: 7.07 };
 
 async function stopAt(phone: Phone, screen: string) {
   await phone.shot(screen);
@@ -13,7 +11,7 @@ async function stopAt(phone: Phone, screen: string) {
 }
 
 test('a newcomer signs up and finds something to do on every tab @tour', async ({ newInstall }) => {
-  const phone = await newInstall({ ...located(BERNKASTEL), deviceScaleFactor: 1.5 });
+  const phone = await newInstall({ ...located(NAPA), deviceScaleFactor: 1.5 });
   await passAgeGate(phone);
   await createSignIn(phone);
   await chooseName(phone, 'Newcomer');
@@ -46,7 +44,7 @@ test('a newcomer signs up and finds something to do on every tab @tour', async (
   await stopAt(phone, 'quiz');
   await phone.tap('Close');
 
-  await setClock(phone, '2027-06-05T09:30');
+  await setClock(phone, '2027-06-05T18:30');
   await phone.tab('Discover');
   await openNearMe(phone);
   await expect(phone.page.getByTestId('place').first()).toContainText('Winery');
