@@ -40,8 +40,10 @@ function doorsFirst(places: Place[], from: LatLng): Place[] {
   const beyond = places.findIndex((place) => distanceKm(from, place) > 1);
   const close = beyond < 0 ? places : places.slice(0, beyond);
   const vague = close.filter((place) => place.approximate);
-  if (vague.length === 0) return places;
-  return close.filter((place) => !place.approximate).concat(vague, places.slice(close.length));
+  const reordered = close.filter((place) => !place.approximate).concat(vague);
+  // In place, since copying the rest would cost more than finding it.
+  reordered.forEach((place, at) => (places[at] = place));
+  return places;
 }
 
 function clocksFor(open: Filters['open'], now: number): ZoneClocks {

@@ -32,6 +32,8 @@ export function placesWithin(strips: Strip[], centre: LatLng, km: number): Place
   const limit = (2 * Math.sin(Math.min(km, FARTHEST_KM) / EARTH_RADIUS_KM / 2) + ROUNDING) ** 2;
   const found: Place[] = [];
   const keys: number[] = [];
+  const { sqrt } = Math;
+  let count = 0;
 
   for (const strip of strips) {
     if (Math.abs(wrapLongitude(strip.middle - centre.lng)) > strip.halfWidth + reach.lng) continue;
@@ -44,14 +46,14 @@ export function placesWithin(strips: Strip[], centre: LatLng, km: number): Place
       const dz = place.z - z;
       const squared = dx * dx + dy * dy + dz * dz;
       if (squared > limit) continue;
-      keys.push(((Math.sqrt(squared) * CHORD_STEPS) >>> 0) * MAX_FINDS + found.length);
-      found.push(place);
+      keys[count] = ((sqrt(squared) * CHORD_STEPS) >>> 0) * MAX_FINDS + count;
+      found[count++] = place;
     }
   }
 
   // A plain loop, since Hermes pays dearly for each callback and iterator step.
   const sorted = new Float64Array(keys).sort();
   const nearestFirst: Place[] = [];
-  for (let at = 0; at < found.length; at++) nearestFirst[at] = found[sorted[at]! % MAX_FINDS]!;
+  for (let at = 0; at < count; at++) nearestFirst[at] = found[sorted[at]! & (MAX_FINDS - 1)]!;
   return nearestFirst;
 }
