@@ -11,7 +11,9 @@ function* propsAround(element) {
 }
 
 function screenProps() {
-  const shown = [...document.querySelectorAll('button')].find((each) => each.checkVisibility());
+  const shown = [...document.querySelectorAll('button')].find((each) =>
+    each.checkVisibility({ opacityProperty: true }),
+  );
   return shown && [...propsAround(shown)].find(({ route, navigation }) => route && navigation);
 }
 

@@ -56,3 +56,9 @@ textarea {
   border-radius: 28px;
   box-shadow: 0 0 0 1px #444;
 }
+/* A covered screen keeps its size, as on a phone. With none, a long list would draw every row. */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  opacity: 0;
+}

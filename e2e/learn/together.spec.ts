@@ -35,7 +35,6 @@ test('a guest joins by code, and questions advance on both phones @check6 @learn
   const first = await choose(guest, 1, true);
   await guest.see('Your answer is in');
   await guest.notSee(first.explanation);
-  await guest.shot('learn-room-question');
   expect((await choose(host, 1, false)).text).toBe(first.text);
   await guest.see('Correct');
   await host.see('Not quite');
@@ -61,6 +60,12 @@ test('a guest joins by code, and questions advance on both phones @check6 @learn
   const roomId = (await roomsOf(host.person.uid).get()).docs[0]?.id ?? '';
   await host.person.call('openRound', { roomId, index: 2 }, Date.now() - MINUTE);
   await host.see("Time's up");
+
+  // Last, because an audit of this screen can outlast the question.
+  await host.tap('Next question');
+  await choose(guest, 4, true);
+  await guest.see('Your answer is in');
+  await guest.shot('learn-room-question');
   await host.tap('End room');
   await host.answer('End room');
   await guest.see('Final scores');

@@ -24,7 +24,11 @@ function controlFaults(layer: Element, smallest: number) {
     'button, a, input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=checkbox], [role=switch]',
   );
   return [...controls]
-    .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden=true]'))
+    .filter(
+      (control) =>
+        control.checkVisibility({ opacityProperty: true }) &&
+        !control.closest('[aria-hidden=true]'),
+    )
     .flatMap((control) => {
       const name = (control.ariaLabel || control.title || control.innerText).trim();
       const { offsetWidth: width, offsetHeight: height } = control;

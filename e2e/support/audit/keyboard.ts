@@ -17,7 +17,7 @@ function outOfReach(layer: Element) {
     return room >= Math.min(control.getBoundingClientRect().height, 50) - 1;
   }
   return [...layer.querySelectorAll('input, textarea, [data-testid=footer] button')]
-    .filter((control) => control.checkVisibility() && !fits(control))
+    .filter((control) => control.checkVisibility({ opacityProperty: true }) && !fits(control))
     .map(({ ariaLabel }) => `behind the keyboard: ${ariaLabel}`);
 }
 
