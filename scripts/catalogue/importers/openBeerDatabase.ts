@@ -4,6 +4,7 @@ import { groupBy } from '../collections';
 import { readTable } from '../files';
 import type { DrinkRow, Importer } from '../rows';
 import { readPoint } from '../../../domain/catalogue/coordinates';
+import { fromDashedPhone } from './internationalPhone';
 import { kindByName } from './kindByName';
 import { CATEGORY_OF_KIND, type Category } from '../../../domain/catalogue/kinds';
 
@@ -26,8 +27,9 @@ const repair = (text: string) =>
   );
 
 const GERMAN_SPEAKING = ['Germany', 'Austria', 'Switzerland'];
-/** Other names have lost their accented letters altogether. Only this word is beyond doubt. */
+/** Other names have lost their accented letters altogether. Only these words are beyond doubt. */
 const restoreBrau = (name: string) => name.replace(/([Bb]r)u\b/g, '$1äu');
+const restoreStrasse = (street: string) => street.replace(/([Ss]tra)e\b/g, '$1ße');
 
 export const importOpenBeerDatabase: Importer = (folder, report) => {
   const breweries = readTable(join(folder, 'breweries.csv'), [
@@ -92,10 +94,11 @@ export const importOpenBeerDatabase: Importer = (folder, report) => {
         state: repair(row.state),
         town: repair(row.city),
         address:
-          row.address1 && joinParts([row.address1, row.city, row.state, row.code].map(repair)),
+          row.address1 &&
+          joinParts([restoreStrasse(row.address1), row.city, row.state, row.code].map(repair)),
         position: geocode && readPoint(geocode.latitude, geocode.longitude),
         approximate: !AT_THE_DOOR.includes(geocode?.accuracy ?? ''),
-        phone: row.phone,
+        phone: fromDashedPhone(row.phone, row.country),
         website: row.website,
         drinks: beersOf.get(row.id)?.map((beer) => toDrink(beer, CATEGORY_OF_KIND[kind])),
       };

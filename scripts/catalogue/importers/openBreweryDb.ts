@@ -5,6 +5,7 @@ import { readTable } from '../files';
 import { namesATrade } from '../merge/names';
 import type { Importer } from '../rows';
 import { readPoint } from '../../../domain/catalogue/coordinates';
+import { fromNumericPhone } from './internationalPhone';
 import { kindByName } from './kindByName';
 import { faultInName } from './mappedName';
 
@@ -62,7 +63,7 @@ export const importOpenBreweryDb: Importer = (folder, report) => {
         approximate: !street || streetsAtPoint.length > 1,
         // A contract brewer's address is an office or a home.
         noVenue: row.brewery_type === 'contract',
-        phone: row.phone,
+        phone: fromNumericPhone(row.phone, row.country),
         website: row.website_url,
       };
     }),
