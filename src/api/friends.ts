@@ -4,11 +4,11 @@ import type { Group } from '../../domain/friends/group';
 import type { InboxItem } from '../../domain/friends/inbox';
 import { INBOX_WINDOW } from '../../domain/friends/limits';
 import { db } from './firebase';
-import { watchDocument, watchQuery } from './watch';
+import { watchDocument, watchExpectedDocument, watchQuery } from './watch';
 import { withMember } from './withMember';
 
 export const watchFriendList = (uid: string) =>
-  watchDocument<FriendList>(doc(db, 'users', uid, 'friendList', 'all'));
+  watchExpectedDocument<FriendList>(doc(db, 'users', uid, 'friendList', 'all'));
 
 export const watchRequests = (uid: string) =>
   watchQuery<Friendship>(

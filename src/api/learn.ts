@@ -16,7 +16,7 @@ import { REVIEW_LENGTH, type ReviewItem } from '../../domain/learn/review';
 import { roomAnswerId, type Room, type RoomAnswer, type Round } from '../../domain/learn/rooms';
 import { rethrowTranslated } from './errors';
 import { db } from './firebase';
-import { watchDocument, watchQuery } from './watch';
+import { watchDocument, watchExpectedDocument, watchQuery } from './watch';
 import { withMember } from './withMember';
 
 const CHALLENGES_LISTED = 50;
@@ -25,9 +25,9 @@ const answerRef = (roomId: string, index: number, uid: string) =>
   doc(db, 'rooms', roomId, 'answers', roomAnswerId(index, uid));
 
 export const watchProgress = (uid: string) =>
-  watchDocument<Progress>(doc(db, 'users', uid, 'learning', 'progress'));
+  watchExpectedDocument<Progress>(doc(db, 'users', uid, 'learning', 'progress'));
 export const watchHistory = (uid: string) =>
-  watchDocument<History>(doc(db, 'users', uid, 'learning', 'history'));
+  watchExpectedDocument<History>(doc(db, 'users', uid, 'learning', 'history'));
 
 /** Soonest first, and one more than a sitting holds, to tell whether more are waiting. */
 export const watchReviewItems = (uid: string) =>

@@ -1,5 +1,8 @@
 import {
   onSnapshot,
+  documentId,
+  query as narrowed,
+  where,
   type DocumentReference,
   type DocumentSnapshot,
   type Query,
@@ -57,4 +60,18 @@ export function watchQuery<Data>(query: Query): Watch<WithId<Data>[]> {
         docs.map((each) => ({ ...(each.data() as Data), id: each.id })),
       ),
     );
+}
+
+/**
+ * For a document that the server has yet to create, in a collection that may be listed. The
+ * emulator reports one commit to each listener in turn, and a document's own listener, told last,
+ * drops the creation as outdated. A query's does not.
+ */
+export function watchExpectedDocument<Data>(
+  reference: DocumentReference,
+): Watch<WithId<Data> | undefined> {
+  const watch = watchQuery<Data>(
+    narrowed(reference.parent, where(documentId(), '==', reference.id)),
+  );
+  return (watcher) => watch({ ...watcher, onValue: ([found]) => watcher.onValue(found) });
 }
