@@ -8,7 +8,7 @@ import { watchDocument, watchExpectedDocument, watchQuery } from './watch';
 import { withMember } from './withMember';
 
 export const watchFriendList = (uid: string) =>
-  watchExpectedDocument<FriendList>(doc(db, 'users', uid, 'friendList', 'all'));
+  watchExpectedDocument<FriendList>(collection(db, 'users', uid, 'friendList'), 'all');
 
 export const watchRequests = (uid: string) =>
   watchQuery<Friendship>(

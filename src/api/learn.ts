@@ -25,9 +25,9 @@ const answerRef = (roomId: string, index: number, uid: string) =>
   doc(db, 'rooms', roomId, 'answers', roomAnswerId(index, uid));
 
 export const watchProgress = (uid: string) =>
-  watchExpectedDocument<Progress>(doc(db, 'users', uid, 'learning', 'progress'));
+  watchExpectedDocument<Progress>(collection(db, 'users', uid, 'learning'), 'progress');
 export const watchHistory = (uid: string) =>
-  watchExpectedDocument<History>(doc(db, 'users', uid, 'learning', 'history'));
+  watchExpectedDocument<History>(collection(db, 'users', uid, 'learning'), 'history');
 
 /** Soonest first, and one more than a sitting holds, to tell whether more are waiting. */
 export const watchReviewItems = (uid: string) =>

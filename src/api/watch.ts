@@ -68,10 +68,9 @@ export function watchQuery<Data>(query: Query): Watch<WithId<Data>[]> {
  * drops the creation as outdated. A query's does not.
  */
 export function watchExpectedDocument<Data>(
-  reference: DocumentReference,
+  parent: Query,
+  id: string,
 ): Watch<WithId<Data> | undefined> {
-  const watch = watchQuery<Data>(
-    narrowed(reference.parent, where(documentId(), '==', reference.id)),
-  );
+  const watch = watchQuery<Data>(narrowed(parent, where(documentId(), '==', id)));
   return (watcher) => watch({ ...watcher, onValue: ([found]) => watcher.onValue(found) });
 }
